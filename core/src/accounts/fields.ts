@@ -1,0 +1,50 @@
+import {z} from 'zod';
+import {withMessage} from '../validation/issueMessage';
+import {createTextSchema} from '../validation/text';
+
+export const EMAIL_CODE_LENGTH = 6;
+
+const MAX_EMAIL_LENGTH = 254;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .refine(
+    text => text.length <= MAX_EMAIL_LENGTH && z.regexes.email.test(text),
+    withMessage({
+      en: 'Enter a valid e-mail address.',
+      es: 'Ingresá un e-mail válido.',
+    }),
+  )
+  .meta({format: 'email'});
+
+export const emailCodeSchema = z
+  .string()
+  .trim()
+  .refine(
+    text => text.length === EMAIL_CODE_LENGTH && /^\d+$/.test(text),
+    withMessage({
+      en: `Enter the ${EMAIL_CODE_LENGTH} digits of the code.`,
+      es: `Ingresá los ${EMAIL_CODE_LENGTH} dígitos del código.`,
+    }),
+  );
+
+const handleSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .refine(
+    text => /^[a-z0-9_]{3,20}$/.test(text),
+    withMessage({
+      en: 'Use 3 to 20 characters: a–z, 0–9 or _.',
+      es: 'Usá entre 3 y 20 caracteres: a–z, 0–9 o _.',
+    }),
+  );
+
+export const profileFieldsSchema = z.object({
+  displayName: createTextSchema(50),
+  handle: handleSchema,
+});
+
+export type ProfileFields = z.output<typeof profileFieldsSchema>;

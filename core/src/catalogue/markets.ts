@@ -1,0 +1,20 @@
+import {z} from 'zod';
+
+export const MARKETS = ['BUE', 'BWY', 'WE'] as const;
+
+export type Market = (typeof MARKETS)[number];
+
+export const marketSchema = z.enum(MARKETS);
+
+/** Proper names, identical in both languages. */
+export const MARKET_NAMES: Record<Market, string> = {
+  BUE: 'Buenos Aires',
+  BWY: 'Broadway',
+  WE: 'West End',
+};
+
+export const MARKET_TIMEZONES: Record<Market, string> = {
+  BUE: 'America/Argentina/Buenos_Aires',
+  BWY: 'America/New_York',
+  WE: 'Europe/London',
+};

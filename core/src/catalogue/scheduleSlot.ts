@@ -1,0 +1,13 @@
+import {z} from 'zod';
+import {localTimeSchema} from '../validation/scalars';
+
+/** Monday is 1 and Sunday is 7. */
+export const weekdaySchema = z.int().min(1).max(7);
+
+/** One weekday and local time of a weekly repeat. */
+export const scheduleSlotSchema = z.object({
+  weekday: weekdaySchema,
+  time: localTimeSchema,
+});
+
+export type ScheduleSlot = z.output<typeof scheduleSlotSchema>;

@@ -1,0 +1,3 @@
+import type {RouteTable} from '../api/route';
+
+export const notificationRoutes = {} as const satisfies RouteTable;
