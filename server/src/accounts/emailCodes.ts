@@ -1,0 +1,103 @@
+import {EMAIL_CODE_LENGTH} from '@bambalina/core/accounts/fields';
+import type {Language} from '@bambalina/core/text/language';
+import {MINUTE_MS} from '@bambalina/core/time/durations';
+import {and, eq, gt, lt, sql} from 'drizzle-orm';
+import {randomInt, timingSafeEqual} from 'node:crypto';
+import type {ServerContext} from '../context';
+import {runTransaction} from '../database/transaction';
+import {computeHmac} from '../hmac';
+import {
+  assertQuotaAvailable,
+  consumeQuota,
+  refundQuota,
+  type QuotaKey,
+} from '../quotas/quotas';
+import {accountErrors} from './errors';
+import {buildSignInCodeMail} from './mails';
+import {emailCodes} from './tables';
+
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_ATTEMPTS_PER_CODE = 5;
+
+function generateCode(): string {
+  return String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(
+    EMAIL_CODE_LENGTH,
+    '0',
+  );
+}
+
+/** Never reads `accounts`, so known and unknown addresses behave alike. */
+export async function sendEmailCode(
+  context: ServerContext,
+  {email, ip, language}: {email: string; ip: string; language: Language},
+): Promise<void> {
+  const {db, settings, mailer, clock} = context;
+  const addressUseId = await runTransaction(db, async tx => {
+    await consumeQuota(context, tx, {name: 'codesPerIp', subject: ip});
+    return consumeQuota(context, tx, {name: 'codesPerAddress', subject: email});
+  });
+
+  const code = generateCode();
+  try {
+    await mailer.send({
+      to: email,
+      ...buildSignInCodeMail(code, CODE_LIFETIME_MINUTES)[language],
+    });
+  } catch (cause) {
+    await refundQuota(db, addressUseId);
+    throw accountErrors.mailUnavailable({cause});
+  }
+
+  const values = {
+    codeHmac: computeHmac(settings, 'code', email, code),
+    attemptCount: 0,
+    expiresAt: new Date(clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
+  };
+  await db
+    .insert(emailCodes)
+    .values({addressHmac: computeHmac(settings, 'address', email), ...values})
+    .onConflictDoUpdate({target: emailCodes.addressHmac, set: values});
+}
+
+/** Uses up the address's code, or throws after counting the wrong attempt. */
+export async function consumeEmailCode(
+  context: ServerContext,
+  email: string,
+  code: string,
+): Promise<void> {
+  const {db, settings, clock} = context;
+  const quotaKey: QuotaKey = {name: 'wrongCodesPerAddress', subject: email};
+  const matchesAddress = eq(
+    emailCodes.addressHmac,
+    computeHmac(settings, 'address', email),
+  );
+  const codeHmac = Buffer.from(computeHmac(settings, 'code', email, code));
+
+  const isCorrect = await runTransaction(db, async tx => {
+    await assertQuotaAvailable(context, tx, quotaKey);
+    const [liveCode] = await tx
+      .update(emailCodes)
+      .set({attemptCount: sql`${emailCodes.attemptCount} + 1`})
+      .where(
+        and(
+          matchesAddress,
+          gt(emailCodes.expiresAt, new Date(clock.now())),
+          lt(emailCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
+        ),
+      )
+      .returning();
+    if (!liveCode) {
+      return false;
+    }
+    if (!timingSafeEqual(Buffer.from(liveCode.codeHmac), codeHmac)) {
+      await consumeQuota(context, tx, quotaKey);
+      return false;
+    }
+    await tx.delete(emailCodes).where(matchesAddress);
+    return true;
+  });
+  // Thrown outside the transaction, which must commit the counted attempt.
+  if (!isCorrect) {
+    throw accountErrors.invalidCode();
+  }
+}

@@ -1,0 +1,33 @@
+import type {accountRoutes} from '@bambalina/core/accounts/routes';
+import type {ServerContext} from '../context';
+import {getClientIp} from '../http/accessControl';
+import type {Handlers} from '../http/handler';
+import {sendEmailCode} from './emailCodes';
+import {endSession} from './sessions';
+import {signInWithEmailCode} from './signIn';
+import {createProfile, getCurrentUser} from './users';
+
+export function createAccountHandlers(
+  context: ServerContext,
+): Handlers<typeof accountRoutes> {
+  const {db} = context;
+  return {
+    async sendEmailCode({body, language, request}) {
+      await sendEmailCode(context, {
+        email: body.email,
+        ip: getClientIp(request),
+        language,
+      });
+      return {};
+    },
+    verifyEmailCode: ({body}) =>
+      signInWithEmailCode(context, body.email, body.code),
+    async signOut({session}) {
+      await endSession(db, session.tokenHash);
+      return {};
+    },
+    createProfile: ({session, body, language}) =>
+      createProfile(context, session.accountId, body, language),
+    getCurrentUser: ({session}) => getCurrentUser(db, session.accountId),
+  };
+}

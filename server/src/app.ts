@@ -1,0 +1,41 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+import type {ServerContext} from './context';
+import {createHandlers} from './handlers';
+import {registerAccessControl} from './http/accessControl';
+import {MAX_JSON_BYTES, registerBodyParsers} from './http/bodyParsers';
+import {registerErrorHandlers, sendError} from './http/errorHandler';
+import {registerOpenApi} from './http/openApi';
+import {registerRoutes} from './http/registerRoutes';
+import {registerRequestLog} from './http/requestLog';
+
+export async function buildApp(
+  context: ServerContext,
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    // Fastify's own request log holds the query string, which may hold an address.
+    logController: new LogController({disableRequestLogging: true}),
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: context.settings.TRUST_PROXY,
+    frameworkErrors: sendError,
+  });
+  registerErrorHandlers(app);
+  registerRequestLog(app);
+  await app.register(helmet);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await registerBodyParsers(app);
+  await registerAccessControl(app, context);
+  await registerOpenApi(app);
+  registerRoutes(app, createHandlers(context));
+  return app;
+}

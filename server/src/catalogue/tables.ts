@@ -1,0 +1,169 @@
+import {GENRES} from '@bambalina/core/catalogue/genres';
+import {MARKETS} from '@bambalina/core/catalogue/markets';
+import type {ScheduleSlot} from '@bambalina/core/catalogue/scheduleSlot';
+import {PRODUCTION_STATUSES} from '@bambalina/core/catalogue/status';
+import {SCORES} from '@bambalina/core/diary/fields';
+import {sql} from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  counterColumn,
+  idColumn,
+  instantColumn,
+  revisionColumn,
+} from '../database/columns';
+import {images} from '../images/tables';
+
+export const market = pgEnum('market', MARKETS);
+export const genre = pgEnum('genre', GENRES);
+export const productionStatus = pgEnum(
+  'production_status',
+  PRODUCTION_STATUSES,
+);
+
+// Each folded* column stores `foldText` of the column above it.
+
+export const venues = pgTable(
+  'venues',
+  {
+    id: idColumn(),
+    market: market().notNull(),
+    name: text().notNull(),
+    foldedName: text().notNull(),
+    area: text(),
+    address: text(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    revision: revisionColumn(),
+  },
+  table => [
+    unique('venues_market_name_unique').on(table.market, table.foldedName),
+    index('venues_search').using('gin', table.foldedName.op('gin_trgm_ops')),
+  ],
+);
+
+export const works = pgTable(
+  'works',
+  {
+    id: idColumn(),
+    title: text().notNull(),
+    foldedTitle: text().notNull(),
+    genres: genre().array().notNull(),
+    revision: revisionColumn(),
+  },
+  table => [
+    index('works_search').using('gin', table.foldedTitle.op('gin_trgm_ops')),
+  ],
+);
+
+export const productions = pgTable(
+  'productions',
+  {
+    id: idColumn(),
+    workId: uuid()
+      .notNull()
+      .references(() => works.id),
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id),
+    title: text().notNull(),
+    foldedTitle: text().notNull(),
+    versionLabel: text().notNull(),
+    synopsis: text(),
+    posterImageId: text().references(() => images.id),
+    runtimeMin: integer(),
+    ticketUrl: text(),
+    openingDate: date().notNull(),
+    closingDate: date(),
+    /** Kept in step by saves and the hourly job. Responses derive it from the dates. */
+    status: productionStatus().notNull(),
+    ratingSum: counterColumn(),
+    ratingCount: counterColumn(),
+    scoreCounts: integer()
+      .array()
+      .notNull()
+      .default(SCORES.map(() => 0)),
+    reviewCount: counterColumn(),
+    revision: revisionColumn(),
+  },
+  table => [
+    check(
+      'productions_run_order',
+      sql`${table.closingDate} >= ${table.openingDate}`,
+    ),
+    index('productions_by_work').on(table.workId),
+    index('productions_by_venue').on(table.venueId),
+    index('productions_by_closing_date').on(table.closingDate),
+    index('productions_by_poster').on(table.posterImageId),
+    index('productions_search').using(
+      'gin',
+      table.foldedTitle.op('gin_trgm_ops'),
+    ),
+  ],
+);
+
+const parentProductionIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => productions.id, {onDelete: 'cascade'});
+
+export const credits = pgTable(
+  'credits',
+  {
+    productionId: parentProductionIdColumn(),
+    position: integer().notNull(),
+    role: text().notNull(),
+    name: text().notNull(),
+    foldedName: text().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.productionId, table.position]}),
+    index('credits_search').using('gin', table.foldedName.op('gin_trgm_ops')),
+  ],
+);
+
+/** A weekly repeat, in the venue's local time. */
+export const schedules = pgTable(
+  'schedules',
+  {
+    id: idColumn(),
+    productionId: parentProductionIdColumn(),
+    slots: jsonb().$type<ScheduleSlot[]>().notNull(),
+    startsOn: date().notNull(),
+    endsOn: date(),
+  },
+  table => [
+    check('schedules_date_order', sql`${table.endsOn} >= ${table.startsOn}`),
+    index('schedules_by_production').on(table.productionId),
+  ],
+);
+
+/** The time zone of a performance is that of its venue's market. */
+export const performances = pgTable(
+  'performances',
+  {
+    id: idColumn(),
+    productionId: parentProductionIdColumn(),
+    startsAt: instantColumn().notNull(),
+    /** True when a weekly repeat generated the row. */
+    repeating: boolean().notNull().default(false),
+    /** A cancelled row is kept, so that a repeat does not generate it again. */
+    cancelled: boolean().notNull().default(false),
+  },
+  table => [
+    unique('performances_start_unique').on(table.productionId, table.startsAt),
+  ],
+);

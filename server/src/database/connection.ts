@@ -1,0 +1,37 @@
+import {drizzle, type NodePgQueryResultHKT} from 'drizzle-orm/node-postgres';
+import type {PgDatabase} from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type {Logger} from 'pino';
+
+/** The pool or an open transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export type PooledDatabase = Database & {$client: pg.Pool};
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 8000;
+
+export function wrapClient<Client extends pg.Pool | pg.PoolClient>(
+  client: Client,
+) {
+  return drizzle({client, casing: 'snake_case'});
+}
+
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): PooledDatabase {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An 'error' event without a listener would end the process. The pool emits
+  // one for an idle client, in addition to the client's own.
+  pool.on('error', () => {});
+  pool.on('connect', client => {
+    client.on('error', err => logger.warn({err}, 'database connection lost'));
+  });
+  return wrapClient(pool);
+}

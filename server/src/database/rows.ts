@@ -1,0 +1,18 @@
+/** For a statement that returns exactly one row, such as an upsert. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, received ${rows.length}.`);
+  }
+  return row;
+}
+
+export function splitIntoBatches<Item>(
+  items: Item[],
+  batchSize: number,
+): Item[][] {
+  const batchCount = Math.ceil(items.length / batchSize);
+  return Array.from({length: batchCount}, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

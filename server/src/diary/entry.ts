@@ -1,0 +1,78 @@
+import type {Entry, OwnEntry, Visit} from '@bambalina/core/diary/entry';
+import {sortVisits} from '@bambalina/core/diary/visits';
+import {sql} from 'drizzle-orm';
+import {publicUserJson} from '../accounts/publicUser';
+import type {SessionUser} from '../accounts/sessions';
+import {users} from '../accounts/tables';
+import {selectCard, toCard} from '../catalogue/card';
+import type {MarketDates} from '../catalogue/marketDates';
+import {
+  selectEpochMs,
+  selectJsonObject,
+  type SelectedValue,
+} from '../database/json';
+import {reviewLikes} from '../social/tables';
+import {logEntries, visits} from './tables';
+
+/** For a query on `log_entries` that binds `viewerId`, which is null for a guest. */
+export const entryJson = selectJsonObject({
+  id: logEntries.id,
+  author: sql<Entry['author']>`(
+    select ${publicUserJson} from ${users} where ${users.id} = ${logEntries.userId}
+  )`,
+  production: selectCard(logEntries.productionId),
+  score: logEntries.score,
+  seenOn: logEntries.seenOn,
+  reviewText: logEntries.reviewText,
+  hasSpoilers: logEntries.hasSpoilers,
+  hidden: logEntries.hidden,
+  likeCount: logEntries.likeCount,
+  liked: sql<boolean>`${logEntries.likeCount} > 0 and exists (
+    select from ${reviewLikes}
+    where ${reviewLikes.userId} = ${sql.placeholder('viewerId')}
+      and ${reviewLikes.logEntryId} = ${logEntries.id}
+  )`,
+  activityAt: selectEpochMs(logEntries.activityAt),
+});
+
+export type EntryRow = SelectedValue<typeof entryJson>;
+
+/** Every entry in a response passes through here, which withholds hidden text. */
+export function toEntry(
+  row: EntryRow,
+  viewer: SessionUser | null,
+  marketDates: MarketDates,
+): Entry {
+  const canReadText =
+    !row.hidden || viewer?.id === row.author.id || viewer?.role === 'editor';
+  return {
+    ...row,
+    production: toCard(row.production, marketDates),
+    reviewText: canReadText ? row.reviewText : null,
+    activityAt: new Date(row.activityAt).toISOString(),
+  };
+}
+
+const visitJson = selectJsonObject({
+  id: visits.id,
+  seenOn: visits.seenOn,
+  note: visits.note,
+});
+
+export const visitsJson = sql<Visit[]>`to_json(array(${sql`
+  select ${visitJson} from ${visits}
+  where ${visits.userId} = ${logEntries.userId}
+    and ${visits.productionId} = ${logEntries.productionId}`}))`;
+
+export const ownEntryColumns = {entry: entryJson, visits: visitsJson};
+
+export function toOwnEntry(
+  row: {entry: EntryRow; visits: Visit[]},
+  author: SessionUser,
+  marketDates: MarketDates,
+): OwnEntry {
+  return {
+    ...toEntry(row.entry, author, marketDates),
+    visits: sortVisits(row.visits),
+  };
+}

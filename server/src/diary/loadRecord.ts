@@ -1,0 +1,73 @@
+import type {Market} from '@bambalina/core/catalogue/markets';
+import {EMPTY_RECORD, type DiaryRecord} from '@bambalina/core/diary/mergeWrite';
+import {sortVisits} from '@bambalina/core/diary/visits';
+import {and, eq, sql, type Column} from 'drizzle-orm';
+import {catalogueErrors} from '../catalogue/errors';
+import {productions, venues} from '../catalogue/tables';
+import type {Database} from '../database/connection';
+import {definePreparedQuery} from '../database/preparedQuery';
+import {visitsJson} from './entry';
+import {diaryClocks, logEntries, watchlistItems} from './tables';
+
+export type RecordKey = {userId: string; productionId: string};
+
+export const recordKeyPlaceholders = {
+  userId: sql.placeholder('userId'),
+  productionId: sql.placeholder('productionId'),
+};
+
+/** For a query that binds a `RecordKey`. */
+export function matchesRecordKey(table: {
+  userId: Column;
+  productionId: Column;
+}) {
+  return and(
+    eq(table.userId, recordKeyPlaceholders.userId),
+    eq(table.productionId, recordKeyPlaceholders.productionId),
+  );
+}
+
+const recordQuery = definePreparedQuery(db =>
+  db
+    .select({
+      market: venues.market,
+      entryId: logEntries.id,
+      score: logEntries.score,
+      reviewText: logEntries.reviewText,
+      hasSpoilers: logEntries.hasSpoilers,
+      visits: visitsJson,
+      watchlistAddedAt: watchlistItems.addedAt,
+      clocks: diaryClocks.clocks,
+    })
+    .from(productions)
+    .innerJoin(venues, eq(venues.id, productions.venueId))
+    .leftJoin(logEntries, matchesRecordKey(logEntries))
+    .leftJoin(watchlistItems, matchesRecordKey(watchlistItems))
+    .leftJoin(diaryClocks, matchesRecordKey(diaryClocks))
+    .where(eq(productions.id, recordKeyPlaceholders.productionId))
+    .prepare('load_diary_record'),
+);
+
+export async function loadRecord(
+  tx: Database,
+  key: RecordKey,
+): Promise<{record: DiaryRecord; market: Market}> {
+  const [row] = await recordQuery(tx).execute(key);
+  if (!row) {
+    throw catalogueErrors.productionNotFound();
+  }
+  const entry = {
+    score: row.score,
+    reviewText: row.reviewText,
+    hasSpoilers: row.hasSpoilers ?? false,
+    visits: sortVisits(row.visits),
+  };
+  const state = {
+    entry: row.entryId === null ? null : entry,
+    watchlistAddedAt: row.watchlistAddedAt?.getTime() ?? null,
+  };
+  return {
+    record: {state, clocks: row.clocks ?? EMPTY_RECORD.clocks},
+    market: row.market,
+  };
+}

@@ -1,0 +1,98 @@
+import {MARKET_TIMEZONES} from '@bambalina/core/catalogue/markets';
+import {hasFutureDate, type DiaryChange} from '@bambalina/core/diary/change';
+import type {DiaryWriteResult} from '@bambalina/core/diary/entry';
+import {mergeWrite} from '@bambalina/core/diary/mergeWrite';
+import type {WriteTime} from '@bambalina/core/diary/routes';
+import {and, eq} from 'drizzle-orm';
+import type {SessionUser} from '../accounts/sessions';
+import {lockUsers} from '../accounts/users';
+import {getMarketDates} from '../catalogue/marketDates';
+import {getProductionDetail} from '../catalogue/productionDetail';
+import type {ServerContext} from '../context';
+import type {Database} from '../database/connection';
+import {definePreparedQuery} from '../database/preparedQuery';
+import {runTransaction} from '../database/transaction';
+import {commonErrors} from '../http/errors';
+import {getZonedDate, isValidTimezone} from '../time/zonedTime';
+import {ownEntryColumns, toOwnEntry} from './entry';
+import {diaryErrors} from './errors';
+import {loadRecord, matchesRecordKey} from './loadRecord';
+import {storeRecord} from './storeRecord';
+import {logEntries, visits} from './tables';
+
+const ownEntryQuery = definePreparedQuery(db =>
+  db
+    .select(ownEntryColumns)
+    .from(logEntries)
+    .where(matchesRecordKey(logEntries))
+    .prepare('find_own_entry'),
+);
+
+/** The one path of every entry, visit and watchlist write. */
+export async function writeDiary(
+  {db, clock}: ServerContext,
+  user: SessionUser,
+  {
+    productionId,
+    change,
+    time,
+  }: {productionId: string; change: DiaryChange; time: WriteTime},
+): Promise<DiaryWriteResult> {
+  if (time.timezone !== undefined && !isValidTimezone(time.timezone)) {
+    throw diaryErrors.invalidTimezone();
+  }
+  const key = {userId: user.id, productionId};
+  const now = clock.now();
+  const changedAt = time.changedAt
+    ? Math.min(Date.parse(time.changedAt), now)
+    : now;
+
+  const {watchlistAddedAt} = await runTransaction(db, async tx => {
+    await lockUsers(tx, user.id);
+    const {record: previous, market} = await loadRecord(tx, key);
+    const localDate = getZonedDate(
+      changedAt,
+      time.timezone ?? MARKET_TIMEZONES[market],
+    );
+    const write = {productionId, change, changedAt, localDate};
+    if (hasFutureDate(write)) {
+      throw diaryErrors.futureDate();
+    }
+    const next = mergeWrite(previous, write);
+    await storeRecord(tx, key, {
+      previous,
+      next,
+      changedAt: new Date(changedAt),
+    });
+    return next.state;
+  });
+
+  // Read after the commit, which keeps the production's row lock short.
+  const [[entryRow], production] = await Promise.all([
+    ownEntryQuery(db).execute({...key, viewerId: user.id}),
+    getProductionDetail(db, productionId, now),
+  ]);
+  return {
+    entry: entryRow ? toOwnEntry(entryRow, user, getMarketDates(now)) : null,
+    watchlistAddedAt:
+      watchlistAddedAt === null
+        ? null
+        : new Date(watchlistAddedAt).toISOString(),
+    production,
+  };
+}
+
+export async function getVisitProductionId(
+  db: Database,
+  userId: string,
+  visitId: string,
+): Promise<string> {
+  const [visit] = await db
+    .select({productionId: visits.productionId})
+    .from(visits)
+    .where(and(eq(visits.userId, userId), eq(visits.id, visitId)));
+  if (!visit) {
+    throw commonErrors.notFound();
+  }
+  return visit.productionId;
+}

@@ -1,0 +1,106 @@
+import type {Access} from '@bambalina/core/api/route';
+import {MINUTE_MS} from '@bambalina/core/time/durations';
+import rateLimit, {normalizeIP} from '@fastify/rate-limit';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {LruMap} from 'toad-cache';
+import {findSession, hashToken, type Session} from '../accounts/sessions';
+import type {ServerContext} from '../context';
+import {commonErrors} from './errors';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    session: Session | null;
+    /** The account whose request rate this request counts against. */
+    rateLimitAccountId: string | null;
+  }
+}
+
+const TRACKED_CALLER_COUNT = 20_000;
+
+/** IPv6 addresses of one subnet count as one client. */
+export function getClientIp(request: FastifyRequest): string {
+  return normalizeIP(request.ip);
+}
+
+function assertAccess(access: Access, session: Session | null): void {
+  if (access === 'public' || access === 'optional') {
+    return;
+  }
+  if (!session) {
+    throw commonErrors.unauthorized();
+  }
+  if (access !== 'session' && !session.user) {
+    throw commonErrors.profileRequired();
+  }
+  if (access === 'editor' && session.user?.role !== 'editor') {
+    throw commonErrors.editorRequired();
+  }
+}
+
+/** Authenticates, rate-limits and authorizes every request before its body is read. */
+export async function registerAccessControl(
+  app: FastifyInstance,
+  context: ServerContext,
+): Promise<void> {
+  const {limits} = context;
+  // Lets a public route count a request against its account without a query.
+  // It never grants access.
+  const accountIdsByTokenHash = new LruMap<string>(TRACKED_CALLER_COUNT);
+
+  await app.register(rateLimit, {global: false, cache: TRACKED_CALLER_COUNT});
+  const countRequest = app.createRateLimit({
+    timeWindow: MINUTE_MS,
+    keyGenerator: request => request.rateLimitAccountId ?? getClientIp(request),
+    max: request =>
+      request.rateLimitAccountId
+        ? limits.userRequestsPerMinute
+        : limits.guestRequestsPerMinute,
+  });
+
+  async function identifyCaller(
+    request: FastifyRequest,
+    token: string,
+    access: Access,
+  ): Promise<void> {
+    const tokenHash = hashToken(token);
+    const knownAccountId = accountIdsByTokenHash.get(tokenHash);
+    if (access === 'public' && knownAccountId) {
+      request.rateLimitAccountId = knownAccountId;
+      return;
+    }
+    request.session = await findSession(context, tokenHash);
+    if (request.session) {
+      request.rateLimitAccountId = request.session.accountId;
+      accountIdsByTokenHash.set(tokenHash, request.session.accountId);
+    }
+  }
+
+  app.decorateRequest('session', null);
+  app.decorateRequest('rateLimitAccountId', null);
+  app.addHook('onRequest', async (request, reply) => {
+    // A route that declares no access level is closed to all but editors.
+    const access = request.is404
+      ? 'public'
+      : (request.routeOptions.config.access ?? 'editor');
+    const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+    if (token) {
+      await identifyCaller(request, token, access);
+    }
+    const rate = await countRequest(request);
+    if (!rate.isAllowed && rate.isExceeded) {
+      throw commonErrors.rateLimited({retryAfterSeconds: rate.ttlInSeconds});
+    }
+    // An optional route refuses a dead token too, so that the app learns of it.
+    assertAccess(
+      token && access === 'optional' ? 'session' : access,
+      request.session,
+    );
+    reply.header(
+      'cache-control',
+      access === 'public' && request.method === 'GET' ? 'no-cache' : 'no-store',
+    );
+  });
+}

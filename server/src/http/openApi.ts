@@ -1,0 +1,19 @@
+import swagger from '@fastify/swagger';
+import type {FastifyInstance} from 'fastify';
+import {jsonSchemaTransform} from 'fastify-type-provider-zod';
+
+export async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: {title: 'Bambalina API', version: '1'},
+      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get(
+    '/openapi.json',
+    {config: {access: 'public'}, schema: {hide: true}},
+    async () => app.swagger(),
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  errorResponseSchema,
+  type Access,
+  type Route,
+} from '@bambalina/core/api/route';
+import {routes, type RouteName, type Routes} from '@bambalina/core/api/routes';
+import type {FastifyInstance, FastifySchema} from 'fastify';
+import type {Handlers} from './handler';
+import {getRequestLanguage} from './requestLanguage';
+import {compileSerializer, compileValidator} from './validation';
+
+function buildSecurity(access: Access): FastifySchema['security'] {
+  if (access === 'public') {
+    return [];
+  }
+  return access === 'optional' ? [{}, {bearer: []}] : [{bearer: []}];
+}
+
+function buildSchema(name: string, route: Route): FastifySchema {
+  return {
+    operationId: name,
+    summary: route.summary,
+    security: buildSecurity(route.access),
+    ...(route.params && {params: route.params}),
+    ...(route.query && {querystring: route.query}),
+    ...(route.body && {body: route.body}),
+    ...(route.upload && {
+      description:
+        'Takes multipart/form-data with one file in the field `file`.',
+    }),
+    ...(route.responseContentType && {produces: [route.responseContentType]}),
+    response: {200: route.response, default: errorResponseSchema},
+  };
+}
+
+export function registerRoutes(
+  app: FastifyInstance,
+  handlers: Handlers<Routes>,
+): void {
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    // `Handlers` has checked each handler against its own route's schemas.
+    const handler = handlers[name as RouteName] as (
+      input: object,
+    ) => Promise<unknown>;
+    app.route({
+      method: route.method,
+      url: route.path,
+      config: {access: route.access},
+      schema: buildSchema(name, route),
+      async handler(request, reply) {
+        const {params, query, body, session} = request;
+        reply.type(
+          route.responseContentType ?? 'application/json; charset=utf-8',
+        );
+        return handler({
+          params,
+          query,
+          body,
+          session,
+          user: session?.user ?? null,
+          language: getRequestLanguage(request),
+          request,
+          reply,
+        });
+      },
+    });
+  }
+}

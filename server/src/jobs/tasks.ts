@@ -1,0 +1,19 @@
+import type {TaskList} from 'graphile-worker';
+import {deleteExpiredRecords} from '../accounts/expiredRecords';
+import {refreshCatalogue} from '../catalogue/refreshCatalogue';
+import type {ServerContext} from '../context';
+
+export function createTaskList(context: ServerContext) {
+  return {
+    refreshCatalogue: () => refreshCatalogue(context),
+    deleteExpiredRecords: () => deleteExpiredRecords(context),
+  } satisfies TaskList;
+}
+
+export type TaskName = keyof ReturnType<typeof createTaskList>;
+
+/** These run at start and on every hour, once across all server processes. */
+export const HOURLY_TASKS: TaskName[] = [
+  'refreshCatalogue',
+  'deleteExpiredRecords',
+];

@@ -1,0 +1,9 @@
+import {Logger as WorkerLogger} from 'graphile-worker';
+import type {Logger} from 'pino';
+
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => {
+    const isProblem = level === 'error' || level === 'warning';
+    logger[isProblem ? 'warn' : 'debug'](message);
+  });
+}

@@ -1,0 +1,26 @@
+import {DAY_MS, HOUR_MS} from '@bambalina/core/time/durations';
+
+export interface Quota {
+  maxCount: number;
+  windowMs: number;
+}
+
+export const DEFAULT_LIMITS = {
+  /** Request rates are counted in each process's memory. */
+  userRequestsPerMinute: 600,
+  guestRequestsPerMinute: 1200,
+  /** Quotas are counted in the database, across processes and restarts. */
+  quotas: {
+    codesPerAddress: {maxCount: 5, windowMs: HOUR_MS},
+    codesPerIp: {maxCount: 30, windowMs: HOUR_MS},
+    wrongCodesPerAddress: {maxCount: 20, windowMs: DAY_MS},
+    followsPerUser: {maxCount: 100, windowMs: HOUR_MS},
+    followsPerTarget: {maxCount: 3, windowMs: DAY_MS},
+    likesPerUser: {maxCount: 300, windowMs: HOUR_MS},
+    likesPerTarget: {maxCount: 3, windowMs: DAY_MS},
+    reportsPerUser: {maxCount: 20, windowMs: DAY_MS},
+  } satisfies Record<string, Quota>,
+};
+
+export type Limits = typeof DEFAULT_LIMITS;
+export type QuotaName = keyof Limits['quotas'];

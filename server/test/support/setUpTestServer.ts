@@ -1,0 +1,35 @@
+import {afterAll, beforeAll, beforeEach} from 'vitest';
+import {startTestServer} from './startTestServer';
+
+/** A Thursday. */
+export const TEST_NOW = '2027-01-07T19:00:00Z';
+
+function createFrozenClock() {
+  let now = Date.parse(TEST_NOW);
+  return {
+    now: () => now,
+    set(instant) {
+      now = Date.parse(instant);
+    },
+    advance(durationMs) {
+      now += durationMs;
+    },
+  };
+}
+
+/** One server per file. Each test starts with no data and the clock at TEST_NOW. */
+export function setUpTestServer(options = {}) {
+  const server = {clock: createFrozenClock()};
+  beforeAll(async () => {
+    Object.assign(
+      server,
+      await startTestServer({clock: server.clock, ...options}),
+    );
+  });
+  beforeEach(async () => {
+    server.clock.set(TEST_NOW);
+    await server.reset();
+  });
+  afterAll(() => server.stop());
+  return server;
+}
