@@ -1,0 +1,3 @@
+export function ReportButton(_props: {reviewId: string}) {
+  return null;
+}

@@ -1,0 +1,77 @@
+import type {Card} from '@bambalina/core/catalogue/production';
+import type {DiaryChange} from '@bambalina/core/diary/change';
+import {useQuery} from '@tanstack/react-query';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
+import {
+  indexServerDiary,
+  overlayWrites,
+  type Diary,
+  type DiaryItem,
+} from '../services/diaryOverlay';
+import {useServices} from './useServices';
+import {useUserId} from './useSession';
+import {useToast} from './useToast';
+
+const DiaryContext = createContext<Diary>(new Map());
+
+/** The loading state of the user's lists. Read their content with `useDiary`. */
+export function useDiaryQuery() {
+  return useQuery(useServices().diaryCache.getQueryOptions(useUserId()));
+}
+
+/** Lays the queue over the server's state once, for every screen. */
+export function DiaryProvider({children}: {children: ReactNode}) {
+  const {stores} = useServices();
+  const userId = useUserId();
+  const {data} = useDiaryQuery();
+  const writes = useStore(
+    stores.queue,
+    useShallow(state => state.writes.filter(write => write.userId === userId)),
+  );
+  const syncedDiary = useMemo(() => indexServerDiary(data), [data]);
+  const diary = useMemo(
+    () => overlayWrites(syncedDiary, writes),
+    [syncedDiary, writes],
+  );
+  return <DiaryContext value={diary}>{children}</DiaryContext>;
+}
+
+/** Empty for a guest. */
+export function useDiary(): Diary {
+  return useContext(DiaryContext);
+}
+
+export function useDiaryItem(productionId: string): DiaryItem | undefined {
+  return useDiary().get(productionId);
+}
+
+/** Returns a function that queues a change and resolves to whether it was stored. */
+export function useChangeDiary(): (
+  production: Card,
+  change: DiaryChange,
+) => Promise<boolean> {
+  const {writeQueue} = useServices();
+  const {showToast} = useToast();
+  const {t} = useTranslation();
+  return useCallback(
+    async (production, change) => {
+      try {
+        await writeQueue.enqueue(production, change);
+        return true;
+      } catch {
+        showToast({message: t('common.storageFailed')});
+        return false;
+      }
+    },
+    [writeQueue, showToast, t],
+  );
+}

@@ -1,0 +1,3 @@
+export function BlockedPeopleScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditTopFiveScreen() {
+  return null;
+}

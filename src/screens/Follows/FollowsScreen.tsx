@@ -1,0 +1,3 @@
+export function FollowsScreen() {
+  return null;
+}

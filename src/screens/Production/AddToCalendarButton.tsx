@@ -1,0 +1,6 @@
+export function AddToCalendarButton(_props: {
+  productionId: string;
+  startTime: string;
+}) {
+  return null;
+}

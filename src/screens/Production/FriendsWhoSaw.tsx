@@ -1,0 +1,3 @@
+export function FriendsWhoSaw(_props: {productionId: string}) {
+  return null;
+}

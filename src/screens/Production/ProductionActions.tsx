@@ -1,0 +1,5 @@
+import type {Card} from '@bambalina/core/catalogue/production';
+
+export function ProductionActions(_props: {production: Card}) {
+  return null;
+}

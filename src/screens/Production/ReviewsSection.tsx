@@ -1,0 +1,6 @@
+export function ReviewsSection(_props: {
+  productionId: string;
+  reviewCount: number | undefined;
+}) {
+  return null;
+}

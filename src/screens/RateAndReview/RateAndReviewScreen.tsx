@@ -1,0 +1,3 @@
+export function RateAndReviewScreen() {
+  return null;
+}

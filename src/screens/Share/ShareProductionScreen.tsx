@@ -1,0 +1,3 @@
+export function ShareProductionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripPlannerScreen() {
+  return null;
+}

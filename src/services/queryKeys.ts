@@ -1,0 +1,22 @@
+import type {Market} from '@bambalina/core/catalogue/markets';
+
+/** Queries whose data is the same for every user. */
+export const catalogueKeys = {
+  all: ['catalogue'] as const,
+  listing: (market: Market) => ['catalogue', 'listing', market] as const,
+  production: (productionId: string) =>
+    ['catalogue', 'production', productionId] as const,
+  venue: (venueId: string) => ['catalogue', 'venue', venueId] as const,
+};
+
+/**
+ * Every query that depends on who asks starts with `viewerKeys.root`, so it is
+ * never shown to another user and is wiped when the session ends.
+ */
+export const viewerKeys = {
+  all: ['viewer'] as const,
+  root: (userId: string | null) => ['viewer', userId] as const,
+  diary: (userId: string | null) => ['viewer', userId, 'diary'] as const,
+  /** Prefix of profiles, reviews and feeds, which a diary write makes stale. */
+  social: (userId: string | null) => ['viewer', userId, 'social'] as const,
+};

@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+import {glass, radii, sizes, spacing} from './theme';
+
+export const layout = StyleSheet.create({
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  stack: {gap: spacing.md},
+  centered: {flexGrow: 1, justifyContent: 'center'},
+  header: {paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm},
+  card: {...glass, borderRadius: radii.card, padding: spacing.md},
+  gutter: {paddingHorizontal: sizes.gutter},
+});
