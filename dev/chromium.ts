@@ -1,0 +1,35 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MACOS_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+function findChromium(): string {
+  const {CHROMIUM_PATH, PATH = ''} = process.env;
+  const candidates = PATH.split(delimiter).flatMap(directory =>
+    EXECUTABLE_NAMES.map(name => join(directory, name)),
+  );
+  const executablePath =
+    CHROMIUM_PATH ?? [...candidates, ...MACOS_PATHS].find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+}
+
+/** Playwright launch options for a Chromium that can resolve only localhost. */
+export function getChromiumLaunchOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-quic',
+      '--disable-gpu',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    ],
+  };
+}

@@ -1,0 +1,18 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../App';
+import {browserDevice} from './device/browserDevice';
+import {DevPanel} from './DevPanel';
+import './preview.css';
+
+function createRootAt(elementId: string) {
+  const element = document.getElementById(elementId);
+  if (!element) {
+    throw new Error(`index.html has no element with id "${elementId}".`);
+  }
+  return createRoot(element);
+}
+
+createRootAt('app').render(
+  <App device={browserDevice} apiUrl={location.origin} />,
+);
+createRootAt('dev-panel').render(<DevPanel />);
