@@ -1,0 +1,36 @@
+import {foldText} from '@bambalina/core/text/foldText';
+import {inArray} from 'drizzle-orm';
+import {credits} from '../catalogue/tables';
+import type {Database} from '../database/connection';
+import {splitIntoBatches} from '../database/rows';
+
+/** Keeps a statement far below PostgreSQL's limit of 65,535 parameters. */
+const BATCH_SIZE = 500;
+
+interface ProductionCredits {
+  productionId: string;
+  credits: {role: string; name: string}[];
+}
+
+export async function replaceCredits(
+  tx: Database,
+  replacements: ProductionCredits[],
+): Promise<void> {
+  const productionIds = replacements.map(({productionId}) => productionId);
+  for (const batch of splitIntoBatches(productionIds, BATCH_SIZE)) {
+    await tx.delete(credits).where(inArray(credits.productionId, batch));
+  }
+
+  const rows = replacements.flatMap(replacement =>
+    replacement.credits.map(({role, name}, position) => ({
+      productionId: replacement.productionId,
+      position,
+      role,
+      name,
+      foldedName: foldText(name),
+    })),
+  );
+  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
+    await tx.insert(credits).values(batch);
+  }
+}
