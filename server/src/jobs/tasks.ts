@@ -2,11 +2,13 @@ import type {TaskList} from 'graphile-worker';
 import {deleteExpiredRecords} from '../accounts/expiredRecords';
 import {refreshCatalogue} from '../catalogue/refreshCatalogue';
 import type {ServerContext} from '../context';
+import {sendPush} from '../notifications/sendPush';
 
 export function createTaskList(context: ServerContext) {
   return {
     refreshCatalogue: () => refreshCatalogue(context),
     deleteExpiredRecords: () => deleteExpiredRecords(context),
+    sendPush: (payload: unknown) => sendPush(context, payload),
   } satisfies TaskList;
 }
 
