@@ -1,9 +1,12 @@
 import type {socialRoutes} from '@bambalina/core/social/routes';
 import type {ServerContext} from '../context';
 import type {Handlers} from '../http/handler';
+import {getProfile} from './profiles';
 
 export function createSocialHandlers(
-  _context: ServerContext,
+  context: ServerContext,
 ): Handlers<typeof socialRoutes> {
-  return {};
+  return {
+    getProfile: ({user, params}) => getProfile(context, user, params.id),
+  };
 }

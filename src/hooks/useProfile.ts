@@ -1,0 +1,24 @@
+import type {Profile} from '@bambalina/core/social/profile';
+import {skipToken, useQuery} from '@tanstack/react-query';
+import {viewerKeys} from '../services/queryKeys';
+import {useServices} from './useServices';
+import {useUserId} from './useSession';
+
+export function getProfileKey(viewerId: string | null, userId: string | null) {
+  return [...viewerKeys.social(viewerId), 'profile', userId] as const;
+}
+
+/** The user's own profile is stored on the phone. A null `userId` fetches nothing. */
+export function useProfile(userId: string | null) {
+  const {api, persisters} = useServices();
+  const viewerId = useUserId();
+  return useQuery<Profile>({
+    queryKey: getProfileKey(viewerId, userId),
+    queryFn:
+      userId === null
+        ? skipToken
+        : () => api.call('getProfile', {params: {id: userId}}),
+    persister:
+      userId === viewerId ? persisters.permanent.persisterFn : undefined,
+  });
+}
