@@ -2,12 +2,14 @@ import type {TaskList} from 'graphile-worker';
 import {deleteExpiredRecords} from '../accounts/expiredRecords';
 import {refreshCatalogue} from '../catalogue/refreshCatalogue';
 import type {ServerContext} from '../context';
+import {deleteAbandonedImages} from '../images/unusedImages';
 import {sendPush} from '../notifications/sendPush';
 
 export function createTaskList(context: ServerContext) {
   return {
     refreshCatalogue: () => refreshCatalogue(context),
     deleteExpiredRecords: () => deleteExpiredRecords(context),
+    deleteAbandonedImages: () => deleteAbandonedImages(context),
     sendPush: (payload: unknown) => sendPush(context, payload),
   } satisfies TaskList;
 }
@@ -18,4 +20,5 @@ export type TaskName = keyof ReturnType<typeof createTaskList>;
 export const HOURLY_TASKS: TaskName[] = [
   'refreshCatalogue',
   'deleteExpiredRecords',
+  'deleteAbandonedImages',
 ];
