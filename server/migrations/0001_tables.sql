@@ -110,6 +110,7 @@ CREATE TABLE "schedules" (
 	"slots" jsonb NOT NULL,
 	"starts_on" date NOT NULL,
 	"ends_on" date,
+	"revision" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "schedules_date_order" CHECK ("schedules"."ends_on" >= "schedules"."starts_on")
 );
 --> statement-breakpoint

@@ -144,6 +144,7 @@ export const schedules = pgTable(
     slots: jsonb().$type<ScheduleSlot[]>().notNull(),
     startsOn: date().notNull(),
     endsOn: date(),
+    revision: revisionColumn(),
   },
   table => [
     check('schedules_date_order', sql`${table.endsOn} >= ${table.startsOn}`),
