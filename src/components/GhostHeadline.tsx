@@ -1,10 +1,10 @@
+import {estimateTextWidth} from '@bambalina/core/text/textWidth';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Text} from 'react-native-svg';
 import {useLayout} from '../hooks/useLayout';
 import {colors, fonts} from '../styles/theme';
 
-// A cautious mean advance of Inter ExtraBold, as a fraction of the font size.
-const CHARACTER_WIDTH_RATIO = 0.6;
+const LETTER_SPACING_EM = -0.04;
 
 interface GhostHeadlineProps {
   text: string;
@@ -17,7 +17,7 @@ export function GhostHeadline({text, isTucked}: GhostHeadlineProps) {
   const {isTablet, contentWidth} = useLayout();
   const fontSize = Math.min(
     isTablet ? 120 : 88,
-    contentWidth / (text.length * CHARACTER_WIDTH_RATIO),
+    contentWidth / estimateTextWidth(text, LETTER_SPACING_EM),
   );
   return (
     <View
@@ -30,7 +30,7 @@ export function GhostHeadline({text, isTucked}: GhostHeadlineProps) {
           textAnchor="middle"
           fontFamily={fonts.extraBold}
           fontSize={fontSize}
-          letterSpacing={fontSize * -0.04}
+          letterSpacing={fontSize * LETTER_SPACING_EM}
           fill={colors.ghost}>
           {text}
         </Text>

@@ -1,6 +1,9 @@
-import {washes, type Wash} from '../../styles/theme';
-import type {PosterSubject} from './Poster';
+import {
+  choosePosterDesign,
+  type PosterSeed,
+} from '@bambalina/core/posters/design';
+import type {Wash} from '../../styles/theme';
 
-export function getPosterWash(_production: PosterSubject): Wash {
-  return washes.violet;
+export function getPosterWash(production: PosterSeed): Wash {
+  return {color: choosePosterDesign(production).palette.mid, opacity: 0.4};
 }
