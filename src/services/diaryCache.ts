@@ -112,6 +112,10 @@ export function createDiaryCache(
     userId: string,
     result: DiaryWriteResult,
   ): Promise<void> {
+    // After sign-out, loading the diary would put private data back on disk.
+    if (session.getUserId() !== userId) {
+      return;
+    }
     const options = getQueryOptions(userId);
     const {queryKey} = options;
     const wasLoaded = queryClient.getQueryData(queryKey) !== undefined;

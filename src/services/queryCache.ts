@@ -6,6 +6,9 @@ import {viewerKeys} from './queryKeys';
 
 const RECENT_QUERY_MAX_AGE_MS = 7 * DAY_MS;
 
+/** A new version discards stored reads, which may lack fields that the app needs. */
+const QUERY_CACHE_VERSION = '1';
+
 function createPersister(storage: Storage, prefix: string, maxAge: number) {
   async function listEntries(): Promise<[string, string][]> {
     const keys = (await storage.getAllKeys()).filter(key =>
@@ -18,6 +21,7 @@ function createPersister(storage: Storage, prefix: string, maxAge: number) {
   return createQueryPersister({
     prefix,
     maxAge,
+    buster: QUERY_CACHE_VERSION,
     refetchOnRestore: 'always',
     storage: {...storage, entries: listEntries},
   });

@@ -1,19 +1,19 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import type {DiaryChange} from '@bambalina/core/diary/change';
 import type {Clock} from '@bambalina/core/time/clock';
-import {MINUTE_MS, SECOND_MS} from '@bambalina/core/time/durations';
 import {formatLocalDate} from '@bambalina/core/time/localDate';
 import type {Locale} from '../device/Device';
-import {findDraft, saveDraft} from '../store/draftStore';
 import type {Stores} from '../store/loadStores';
 import type {QueuedWrite} from '../store/queueStore';
 import type {ApiClient} from './apiClient';
 import {RefusalError} from './apiErrors';
 import type {DiaryCache} from './diaryCache';
 import {sendWrite} from './sendWrite';
-
-const MAX_RETRY_DELAY_MS = MINUTE_MS;
-const RETRYABLE_STATUSES = [401, 408, 429];
+import {
+  computeRetryDelay,
+  isPermanentRefusal,
+  reportRefusedWrite,
+} from './writeFailures';
 
 interface WriteQueueOptions {
   api: ApiClient;
@@ -21,21 +21,6 @@ interface WriteQueueOptions {
   diaryCache: DiaryCache;
   locale: Locale;
   clock: Clock;
-}
-
-function isPermanentRefusal(error: unknown): error is RefusalError {
-  return (
-    error instanceof RefusalError &&
-    error.status < 500 &&
-    !RETRYABLE_STATUSES.includes(error.status)
-  );
-}
-
-function computeRetryDelay(error: unknown, failureCount: number): number {
-  const backoffMs = Math.min(SECOND_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  const retryAfterMs =
-    error instanceof RefusalError ? error.retryAfterSeconds * SECOND_MS : 0;
-  return Math.max(backoffMs, retryAfterMs);
 }
 
 /** Stores each diary write on the phone, then sends them one at a time. */
@@ -52,22 +37,31 @@ export function createWriteQueue({
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  async function removeWrite(writeId: number): Promise<void> {
+  /** False once sign-out has discarded the write. */
+  function isQueued(write: QueuedWrite): boolean {
+    return stores.queue.getState().writes.some(({id}) => id === write.id);
+  }
+
+  async function removeWrites(removedWrites: QueuedWrite[]): Promise<void> {
+    const removedIds = removedWrites.map(({id}) => id);
     await stores.queue.setState(({writes}) => ({
-      writes: writes.filter(({id}) => id !== writeId),
+      writes: writes.filter(({id}) => !removedIds.includes(id)),
     }));
   }
 
-  /** Rejects, with nothing queued, when the phone cannot store the write. */
-  async function enqueue(production: Card, change: DiaryChange): Promise<void> {
+  /** Rejects, with nothing queued, when the phone cannot store the writes. */
+  async function enqueue(
+    production: Card,
+    ...changes: DiaryChange[]
+  ): Promise<void> {
     const {user} = stores.session.getState();
     if (!user) {
       throw new Error('enqueue requires a signed-in user.');
     }
-    const {writes, nextId: id} = stores.queue.getState();
+    const {writes, nextId} = stores.queue.getState();
     const actedAt = clock.now();
-    const write: QueuedWrite = {
-      id,
+    const newWrites = changes.map((change, index) => ({
+      id: nextId + index,
       userId: user.id,
       production,
       change,
@@ -75,11 +69,14 @@ export function createWriteQueue({
       localDate: formatLocalDate(actedAt),
       timezone: locale.getSettings().timezone,
       changedAt: null,
-    };
+    }));
     try {
-      await stores.queue.setState({writes: [...writes, write], nextId: id + 1});
+      await stores.queue.setState({
+        writes: [...writes, ...newWrites],
+        nextId: nextId + newWrites.length,
+      });
     } catch (error) {
-      await removeWrite(id);
+      await removeWrites(newWrites);
       throw error;
     }
     void flush();
@@ -104,27 +101,14 @@ export function createWriteQueue({
     return changedAt;
   }
 
-  async function keepRefusedFields({
-    userId,
-    production,
-    change,
-  }: QueuedWrite): Promise<void> {
-    const visitId = 'visitId' in change ? change.visitId : undefined;
-    const key = {userId, productionId: production.id, visitId};
-    if ('fields' in change) {
-      const newerFields = findDraft(stores.drafts, key)?.fields;
-      await saveDraft(stores.drafts, {
-        ...key,
-        fields: {...change.fields, ...newerFields},
-      });
-    }
-  }
-
   async function deliverWrite(
     write: QueuedWrite,
     token: string,
   ): Promise<void> {
     const changedAt = write.changedAt ?? (await freezeChangedAt(write));
+    if (!isQueued(write)) {
+      return;
+    }
     const outcome = await sendWrite(api, write, {changedAt, token}).catch(
       (error: unknown) => {
         if (isPermanentRefusal(error)) {
@@ -133,15 +117,15 @@ export function createWriteQueue({
         throw error;
       },
     );
+    if (!isQueued(write)) {
+      return;
+    }
     if (outcome instanceof RefusalError) {
-      await keepRefusedFields(write);
-      stores.toast.setState({
-        toast: {message: `${write.production.title}: ${outcome.message}`},
-      });
+      await reportRefusedWrite(stores, write, outcome);
     } else {
       await diaryCache.storeWriteResult(write.userId, outcome);
     }
-    await removeWrite(write.id);
+    await removeWrites([write]);
   }
 
   async function deliverAllWrites(): Promise<void> {
