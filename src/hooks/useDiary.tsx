@@ -12,6 +12,12 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {
+  listSavedProductions,
+  listSeenEntries,
+  type SavedProduction,
+  type SeenEntry,
+} from '../services/diaryLists';
+import {
   indexServerDiary,
   overlayWrites,
   type Diary,
@@ -54,18 +60,29 @@ export function useDiaryItem(productionId: string): DiaryItem | undefined {
   return useDiary().get(productionId);
 }
 
-/** Returns a function that queues a change and resolves to whether it was stored. */
+/** The user's log entries, in no particular order. */
+export function useSeenEntries(): SeenEntry[] {
+  const diary = useDiary();
+  return useMemo(() => listSeenEntries(diary), [diary]);
+}
+
+export function useWatchlist(): SavedProduction[] {
+  const diary = useDiary();
+  return useMemo(() => listSavedProductions(diary), [diary]);
+}
+
+/** Returns a function that queues changes and resolves to whether they were stored. */
 export function useChangeDiary(): (
   production: Card,
-  change: DiaryChange,
+  ...changes: DiaryChange[]
 ) => Promise<boolean> {
   const {writeQueue} = useServices();
   const {showToast} = useToast();
   const {t} = useTranslation();
   return useCallback(
-    async (production, change) => {
+    async (production, ...changes) => {
       try {
-        await writeQueue.enqueue(production, change);
+        await writeQueue.enqueue(production, ...changes);
         return true;
       } catch {
         showToast({message: t('common.storageFailed')});

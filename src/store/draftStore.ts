@@ -2,16 +2,21 @@ import type {EntryFields, VisitFields} from '@bambalina/core/diary/fields';
 import type {Storage} from '../device/Device';
 import {loadPersistedStore} from './persistedStore';
 
-export interface DraftKey {
+interface EntryKey {
   userId: string;
   productionId: string;
+}
+
+interface DraftKey extends EntryKey {
   /** Set for the draft of a visit, and absent for that of the entry. */
   visitId?: string;
 }
 
-/** Unsent form values: half-written, or refused by the server. */
-export interface Draft extends DraftKey {
-  fields: EntryFields & Partial<VisitFields>;
+export type DraftFields = EntryFields & Partial<VisitFields>;
+
+/** The edited fields of a form: half-written, or refused by the server. */
+interface Draft extends DraftKey {
+  fields: DraftFields;
 }
 
 export function loadDraftStore(storage: Storage) {
@@ -24,32 +29,47 @@ export function loadDraftStore(storage: Storage) {
 
 type DraftStore = Awaited<ReturnType<typeof loadDraftStore>>;
 
+function belongsToEntry(draft: Draft, key: EntryKey): boolean {
+  return draft.userId === key.userId && draft.productionId === key.productionId;
+}
+
 function hasKey(draft: Draft, key: DraftKey): boolean {
-  return (
-    draft.userId === key.userId &&
-    draft.productionId === key.productionId &&
-    draft.visitId === key.visitId
-  );
+  return belongsToEntry(draft, key) && draft.visitId === key.visitId;
 }
 
 export function findDraft(store: DraftStore, key: DraftKey): Draft | undefined {
   return store.getState().drafts.find(draft => hasKey(draft, key));
 }
 
+export function listDraftVisitIds(store: DraftStore, key: EntryKey): string[] {
+  return store
+    .getState()
+    .drafts.filter(draft => belongsToEntry(draft, key))
+    .flatMap(draft => draft.visitId ?? []);
+}
+
+/** A draft with no fields is removed. */
 export async function saveDraft(
   store: DraftStore,
   draft: Draft,
 ): Promise<void> {
-  await store.setState(({drafts}) => ({
-    drafts: [...drafts.filter(other => !hasKey(other, draft)), draft],
-  }));
+  const otherDrafts = store
+    .getState()
+    .drafts.filter(other => !hasKey(other, draft));
+  const isEmpty = Object.values(draft.fields).every(
+    value => value === undefined,
+  );
+  await store.setState({
+    drafts: isEmpty ? otherDrafts : [...otherDrafts, draft],
+  });
 }
 
-export async function removeDraft(
+/** Removes the drafts of an entry and of all its visits. */
+export async function removeEntryDrafts(
   store: DraftStore,
-  key: DraftKey,
+  key: EntryKey,
 ): Promise<void> {
   await store.setState(({drafts}) => ({
-    drafts: drafts.filter(draft => !hasKey(draft, key)),
+    drafts: drafts.filter(draft => !belongsToEntry(draft, key)),
   }));
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {withMessage} from '../validation/issueMessage';
 import {localDateSchema} from '../validation/scalars';
-import {createTextSchema} from '../validation/text';
+import {createBlankableTextSchema, createTextSchema} from '../validation/text';
 
 export const SCORES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 export const MAX_REVIEW_LENGTH = 2000;
@@ -32,6 +32,21 @@ export const entryFieldsSchema = z.object({
 export const visitFieldsSchema = z.object({
   seenOn: localDateSchema.nullable(),
   note: visitNoteSchema.nullish(),
+});
+
+/** In a form, blank text clears the field; the API refuses it. */
+function createFormTextSchema(maxLength: number) {
+  return createBlankableTextSchema(maxLength)
+    .transform(text => text || null)
+    .nullish();
+}
+
+export const entryFormSchema = entryFieldsSchema.extend({
+  reviewText: createFormTextSchema(MAX_REVIEW_LENGTH),
+});
+
+export const visitFormSchema = visitFieldsSchema.partial().extend({
+  note: createFormTextSchema(MAX_VISIT_NOTE_LENGTH),
 });
 
 export type EntryFields = z.output<typeof entryFieldsSchema>;

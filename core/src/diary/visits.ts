@@ -31,3 +31,23 @@ export function getSeenOn(sortedVisits: Visit[]): string | null {
 export function getInitialVisitId(productionId: string): string {
   return productionId;
 }
+
+/** An entry whose visits were all removed still shows as one undated visit. */
+export function listShownVisits(
+  productionId: string,
+  visits: Visit[],
+): Visit[] {
+  return visits.length > 0
+    ? visits
+    : [{id: getInitialVisitId(productionId), seenOn: null, note: null}];
+}
+
+/**
+ * Returns a version 4 UUID. Hermes has no `crypto`, and `Math.random` suffices:
+ * the id is no secret and must be unique only among one user's visits.
+ */
+export function createVisitId(): string {
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+    Math.floor(Math.random() * 16).toString(16),
+  );
+}

@@ -1,3 +1,102 @@
 import {defineStrings} from '../defineStrings';
 
-export const diary = defineStrings({en: {}, es: {}});
+export const diary = defineStrings({
+  en: {
+    wantToSee: 'Want to see',
+    markAsSeen: 'Mark as seen',
+    seenAgain: 'Seen it again',
+    rateAndReview: 'Rate and review',
+    share: 'Share',
+    seenCount_one: 'You’ve seen it',
+    seenCount_other: 'You’ve seen it {{count, number}} times',
+    yourScore: 'Your score',
+    dateSeen: 'Date seen',
+    forgotDate: "I don't remember",
+    noDate: 'No date',
+    review: 'Review (optional)',
+    reviewPlaceholder: 'What stayed with you?',
+    hiddenReview: 'This review is hidden from other people.',
+    containsSpoilers: 'Contains spoilers',
+    spoilersHint: 'Blurred until a reader chooses to see it',
+    draftRestored: 'Draft restored',
+    discardDraft: 'Discard draft',
+    clearRating: 'Clear rating',
+    deleteText: {
+      action: 'Delete review text',
+      title: 'Delete your review?',
+      message: 'Only the text is deleted. Your rating stays.',
+      confirm: 'Delete',
+    },
+    removeEntry: {
+      action: 'Remove from Seen',
+      title: 'Remove from Seen?',
+      message:
+        'Your rating, review, dates and notes for this show will be deleted, and it will leave your Top 5.',
+      confirm: 'Remove',
+    },
+    visit: {
+      title: 'Edit visit',
+      note: 'Private note',
+      notePlaceholder: 'Cast, seat, who you went with…',
+      noteHint: 'Only you can see this.',
+      addNote: 'Add a private note',
+      showAll: 'Show all visits',
+    },
+    removeVisit: {
+      action: 'Delete this visit',
+      title: 'Delete this visit?',
+      message:
+        'Its date and note are deleted. Your other visits and your rating stay.',
+      confirm: 'Delete',
+    },
+  },
+  es: {
+    wantToSee: 'Quiero ver',
+    markAsSeen: 'Marcar como vista',
+    seenAgain: 'La vi de nuevo',
+    rateAndReview: 'Puntuar y reseñar',
+    share: 'Compartir',
+    seenCount_one: 'Ya la viste',
+    seenCount_other: 'La viste {{count, number}} veces',
+    yourScore: 'Tu puntaje',
+    dateSeen: 'Cuándo la viste',
+    forgotDate: 'No me acuerdo',
+    noDate: 'Sin fecha',
+    review: 'Reseña (opcional)',
+    reviewPlaceholder: '¿Con qué te quedaste?',
+    hiddenReview: 'Esta reseña está oculta para otras personas.',
+    containsSpoilers: 'Contiene spoilers',
+    spoilersHint: 'Se ve borrosa hasta que elijan leerla',
+    draftRestored: 'Borrador recuperado',
+    discardDraft: 'Descartar',
+    clearRating: 'Quitar puntaje',
+    deleteText: {
+      action: 'Borrar la reseña',
+      title: '¿Borrar tu reseña?',
+      message: 'Solo se borra el texto. Tu puntaje queda.',
+      confirm: 'Borrar',
+    },
+    removeEntry: {
+      action: 'Quitar de Vistas',
+      title: '¿Quitar de Vistas?',
+      message:
+        'Se van a borrar tu puntaje, tu reseña, las fechas y las notas de esta obra, y va a salir de tu Top 5.',
+      confirm: 'Quitar',
+    },
+    visit: {
+      title: 'Editar visita',
+      note: 'Nota privada',
+      notePlaceholder: 'Elenco, butaca, con quién fuiste…',
+      noteHint: 'Solo vos podés verla.',
+      addNote: 'Agregá una nota privada',
+      showAll: 'Ver todas las visitas',
+    },
+    removeVisit: {
+      action: 'Borrar esta visita',
+      title: '¿Borrar esta visita?',
+      message:
+        'Se borran su fecha y su nota. Tus otras visitas y tu puntaje quedan.',
+      confirm: 'Borrar',
+    },
+  },
+});

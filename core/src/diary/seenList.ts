@@ -1,0 +1,57 @@
+import type {Market} from '../catalogue/markets';
+import type {Card} from '../catalogue/production';
+import type {Visit} from './entry';
+import {compareSeenDates} from './visits';
+
+interface VisitedEntry {
+  production: Card;
+  visits: Visit[];
+}
+
+/** Null matches everything. */
+export interface SeenFilter {
+  year: string | null;
+  market: Market | null;
+}
+
+function getYear({seenOn}: Visit): string | undefined {
+  return seenOn?.slice(0, 4);
+}
+
+function matchesYear(visit: Visit, year: string | null): boolean {
+  return year === null || getYear(visit) === year;
+}
+
+/** Latest first. */
+export function listSeenYears(entries: VisitedEntry[]): string[] {
+  const visits = entries.flatMap(entry => entry.visits);
+  const years = new Set(visits.flatMap(visit => getYear(visit) ?? []));
+  return [...years].sort().reverse();
+}
+
+/** An entry matches a year if any of its visits does. */
+export function filterSeenEntries<Entry extends VisitedEntry>(
+  entries: Entry[],
+  {year, market}: SeenFilter,
+): Entry[] {
+  return entries.filter(
+    ({production, visits}) =>
+      (market === null || production.venue.market === market) &&
+      visits.some(visit => matchesYear(visit, year)),
+  );
+}
+
+/** Returns one item per matching visit: latest first, undated last. */
+export function listSeenVisits<Entry extends VisitedEntry>(
+  entries: Entry[],
+  filter: SeenFilter,
+): {entry: Entry; visit: Visit}[] {
+  return filterSeenEntries(entries, filter)
+    .flatMap(entry => entry.visits.map(visit => ({entry, visit})))
+    .filter(({visit}) => matchesYear(visit, filter.year))
+    .sort(
+      (left, right) =>
+        compareSeenDates(left.visit.seenOn, right.visit.seenOn) ||
+        (left.visit.id < right.visit.id ? -1 : 1),
+    );
+}

@@ -1,0 +1,87 @@
+import {EMPTY_ENTRY} from '@bambalina/core/diary/change';
+import {buildEntryChanges} from '@bambalina/core/diary/entryEdits';
+import {entryFormSchema, MAX_REVIEW_LENGTH} from '@bambalina/core/diary/fields';
+import {getSeenOn} from '@bambalina/core/diary/visits';
+import {formatLocalDate} from '@bambalina/core/time/localDate';
+import {useTranslation} from 'react-i18next';
+import {CharacterCounter} from '../../components/diary/CharacterCounter';
+import type {DiarySheetProps} from '../../components/diary/DiarySheetLoader';
+import {DraftFormSheet} from '../../components/diary/DraftFormSheet';
+import {SeenDateField} from '../../components/diary/SeenDateField';
+import {SwitchRow} from '../../components/SwitchRow';
+import {TextField} from '../../components/TextField';
+import {useDiaryItem} from '../../hooks/useDiary';
+import {useDraftForm} from '../../hooks/useDraftForm';
+import {useNow} from '../../hooks/useNow';
+import {EntryRemovals} from './EntryRemovals';
+import {ScoreHeader} from './ScoreHeader';
+import {ScoreSelector} from './ScoreSelector';
+
+export function EntrySheet({
+  title,
+  userId,
+  production,
+  onClose,
+}: DiarySheetProps) {
+  const {t} = useTranslation();
+  const today = formatLocalDate(useNow());
+  const item = useDiaryItem(production.id);
+  const entry = item?.entry ?? null;
+  const form = useDraftForm({
+    userId,
+    production,
+    schema: entryFormSchema,
+    buildChanges: edits => buildEntryChanges(production.id, entry, edits),
+    onSaved: onClose,
+  });
+  const storedSeenOn = entry ? getSeenOn(entry.visits) : today;
+  const values = {
+    ...(entry ?? EMPTY_ENTRY),
+    seenOn: storedSeenOn,
+    ...form.edits,
+  };
+  const text = values.reviewText ?? '';
+
+  return (
+    <DraftFormSheet title={title} form={form} onClose={onClose}>
+      <ScoreHeader production={production} score={values.score} />
+      <ScoreSelector
+        value={values.score}
+        onChange={score => form.editFields({score})}
+      />
+      <SeenDateField
+        value={values.seenOn}
+        defaultValue={storedSeenOn ?? today}
+        today={today}
+        onChange={seenOn => form.editFields({seenOn})}
+      />
+      <TextField
+        multiline
+        label={t('diary.review')}
+        labelAccessory={
+          <CharacterCounter text={text} maxLength={MAX_REVIEW_LENGTH} />
+        }
+        placeholder={t('diary.reviewPlaceholder')}
+        hint={item?.syncedEntry?.hidden ? t('diary.hiddenReview') : undefined}
+        error={form.getError('reviewText')}
+        value={text}
+        onChangeText={reviewText => form.editFields({reviewText})}
+      />
+      <SwitchRow
+        label={t('diary.containsSpoilers')}
+        description={t('diary.spoilersHint')}
+        value={values.hasSpoilers === true}
+        onChange={hasSpoilers => form.editFields({hasSpoilers})}
+      />
+      {entry && (
+        <EntryRemovals
+          userId={userId}
+          production={production}
+          entry={entry}
+          form={form}
+          onEntryRemoved={onClose}
+        />
+      )}
+    </DraftFormSheet>
+  );
+}

@@ -1,0 +1,52 @@
+import {SCORES} from '@bambalina/core/diary/fields';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Field} from '../../components/Field';
+import {Touchable} from '../../components/Touchable';
+import {colors, glass, radii, sizes, spacing} from '../../styles/theme';
+
+interface ScoreSelectorProps {
+  value: number | null;
+  onChange: (score: number) => void;
+}
+
+export function ScoreSelector({value, onChange}: ScoreSelectorProps) {
+  const {t} = useTranslation();
+  const label = t('diary.yourScore');
+  return (
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {SCORES.map(score => (
+          <Touchable
+            key={score}
+            role="radio"
+            aria-checked={score === value}
+            onPress={() => onChange(score)}
+            style={[styles.tile, score === value && styles.selected]}>
+            <AppText
+              variant="heading"
+              color={score === value ? 'inverse' : 'primary'}>
+              {score}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tile: {
+    ...glass,
+    flexGrow: 1,
+    // More than a sixth, so that a row holds five tiles at any width.
+    flexBasis: '17%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.field,
+  },
+  selected: {backgroundColor: colors.selected},
+});
