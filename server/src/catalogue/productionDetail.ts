@@ -13,6 +13,12 @@ import {upcomingStartsJson} from './upcomingPerformances';
 
 const creditJson = selectJsonObject({name: credits.name, role: credits.role});
 
+export const creditsJson = sql<ProductionDetail['credits']>`array(
+  select ${creditJson} from ${credits}
+  where ${credits.productionId} = ${productions.id}
+  order by ${credits.position}
+)`;
+
 /** For a query that joins `productions`, `works` and `venues` and binds `now`. */
 export const detailJson = selectJsonObject({
   card: cardJson,
@@ -21,11 +27,7 @@ export const detailJson = selectJsonObject({
   ticketUrl: productions.ticketUrl,
   scoreCounts: productions.scoreCounts,
   reviewCount: productions.reviewCount,
-  credits: sql<ProductionDetail['credits']>`array(
-    select ${creditJson} from ${credits}
-    where ${credits.productionId} = ${productions.id}
-    order by ${credits.position}
-  )`,
+  credits: creditsJson,
   upcomingStarts: upcomingStartsJson,
 });
 

@@ -7,6 +7,9 @@ import type {Database} from '../database/connection';
 const timezone = sql`${JSON.stringify(MARKET_TIMEZONES)}::jsonb ->> ${venues.market}::text`;
 const localDate = sql`(${performances.startsAt} at time zone (${timezone}))::date`;
 
+/** For a query that joins `performances`, `productions` and `venues`. */
+export const isPerformanceInRun = sql`(daterange(${productions.openingDate}, ${productions.closingDate}, '[]') @> ${localDate})`;
+
 /**
  * Deletes the performances outside the stored run dates of `productionIds`, then
  * calls `syncPerformances`. Cancelled rows are kept, so that extending the run
@@ -23,6 +26,6 @@ export async function applyRunDates(
       and ${performances.productionId} = ${productions.id}
       and ${venues.id} = ${productions.venueId}
       and not ${performances.cancelled}
-      and not daterange(${productions.openingDate}, ${productions.closingDate}, '[]') @> ${localDate}`);
+      and not ${isPerformanceInRun}`);
   await syncPerformances(tx, productionIds, now);
 }

@@ -1,0 +1,41 @@
+import type {ScheduleSlot} from '../catalogue/scheduleSlot';
+
+/** One curtain time with its weekdays: an eight-show week is usually two of these. */
+export interface WeeklyTime {
+  time: string;
+  weekdays: number[];
+}
+
+function compareSlots(first: ScheduleSlot, second: ScheduleSlot): number {
+  return (
+    first.weekday - second.weekday || first.time.localeCompare(second.time)
+  );
+}
+
+/** Returns the distinct slots, by weekday and time. */
+export function normalizeSlots(slots: ScheduleSlot[]): ScheduleSlot[] {
+  const slotsByKey = new Map(
+    slots.map(slot => [`${slot.weekday} ${slot.time}`, slot]),
+  );
+  return [...slotsByKey.values()].sort(compareSlots);
+}
+
+/** The time with the most weekdays comes first. */
+export function groupSlotsByTime(slots: ScheduleSlot[]): WeeklyTime[] {
+  return [...new Set(slots.map(slot => slot.time))]
+    .map(time => ({
+      time,
+      weekdays: slots
+        .filter(slot => slot.time === time)
+        .map(slot => slot.weekday),
+    }))
+    .sort((first, second) => second.weekdays.length - first.weekdays.length);
+}
+
+export function flattenWeeklyTimes(weeklyTimes: WeeklyTime[]): ScheduleSlot[] {
+  return normalizeSlots(
+    weeklyTimes.flatMap(({time, weekdays}) =>
+      weekdays.map(weekday => ({weekday, time})),
+    ),
+  );
+}

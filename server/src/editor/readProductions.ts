@@ -1,0 +1,103 @@
+import type {Page} from '@bambalina/core/api/pagination';
+import type {ProductionQuery} from '@bambalina/core/editor/queries';
+import {
+  ATTENTION_REASONS,
+  type ProductionRecord,
+} from '@bambalina/core/editor/records';
+import {idSchema} from '@bambalina/core/validation/scalars';
+import {and, eq, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import {cardJson, toCard} from '../catalogue/card';
+import {getMarketDates} from '../catalogue/marketDates';
+import {creditsJson} from '../catalogue/productionDetail';
+import {productions, venues, works} from '../catalogue/tables';
+import type {Database} from '../database/connection';
+import {selectJsonObject} from '../database/json';
+import {buildPage, decodeCursor} from '../http/cursor';
+import {buildAttentionConditions, isCurrentProduction} from './attention';
+import {containsWords, foldedTextSchema, isSimilarName} from './nameFilters';
+import {requireRecord} from './recordChecks';
+
+const sortKeySchema = z.tuple([z.boolean(), foldedTextSchema, idSchema]);
+const searchedText = sql`concat_ws(' ', ${productions.foldedTitle}, ${works.foldedTitle}, ${venues.foldedName})`;
+
+function selectProductions(db: Database, now: number) {
+  return db
+    .select({
+      card: cardJson,
+      foldedTitle: productions.foldedTitle,
+      workId: productions.workId,
+      venueId: productions.venueId,
+      synopsis: productions.synopsis,
+      ticketUrl: productions.ticketUrl,
+      revision: productions.revision,
+      credits: creditsJson,
+      attention: selectJsonObject(buildAttentionConditions(now)),
+    })
+    .from(productions)
+    .innerJoin(works, eq(works.id, productions.workId))
+    .innerJoin(venues, eq(venues.id, productions.venueId));
+}
+
+type ProductionRow = Awaited<ReturnType<typeof selectProductions>>[number];
+
+function toProductionRecord(
+  {card, attention, ...fields}: ProductionRow,
+  now: number,
+): ProductionRecord {
+  const marketDates = getMarketDates(now);
+  return {
+    ...toCard(card, marketDates),
+    ...fields,
+    attentionReasons: ATTENTION_REASONS.filter(reason => attention[reason]),
+    venueToday: marketDates[card.venue.market],
+  };
+}
+
+export async function listProductions(
+  db: Database,
+  query: ProductionQuery,
+  now: number,
+): Promise<Page<ProductionRecord>> {
+  const {market, workId, venueId, attention, limit} = query;
+  const sortColumns = sql`not ${isCurrentProduction(now)}, ${productions.foldedTitle}, ${productions.id}`;
+  const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  const rows = await selectProductions(db, now)
+    .where(
+      and(
+        market && eq(venues.market, market),
+        workId ? eq(productions.workId, workId) : undefined,
+        venueId ? eq(productions.venueId, venueId) : undefined,
+        attention && buildAttentionConditions(now)[attention],
+        containsWords(searchedText, query.q),
+        isSimilarName(productions.foldedTitle, query.similarTo),
+        sortKey && sql`(${sortColumns}) > ${sortKey}`,
+      ),
+    )
+    .orderBy(sortColumns)
+    .limit(limit + 1);
+  const records = rows.map(row => ({
+    ...toProductionRecord(row, now),
+    foldedTitle: row.foldedTitle,
+  }));
+  return buildPage(records, {
+    limit,
+    getSortKey: ({status, foldedTitle, id}) => [
+      status === 'closed',
+      foldedTitle,
+      id,
+    ],
+    toItem: record => record,
+  });
+}
+
+export async function getProduction(
+  db: Database,
+  productionId: string,
+  now: number,
+): Promise<ProductionRecord> {
+  const rows = await selectProductions(db, now).where(
+    eq(productions.id, productionId),
+  );
+  return toProductionRecord(requireRecord(rows), now);
+}
