@@ -11,5 +11,11 @@ export const profileSchema = personSchema.extend({
   topFive: z.array(cardSchema),
 });
 
+export const followStateSchema = personSchema.pick({
+  followed: true,
+  followerCount: true,
+});
+
 export type Person = z.output<typeof personSchema>;
 export type Profile = z.output<typeof profileSchema>;
+export type FollowState = z.output<typeof followStateSchema>;

@@ -6,6 +6,7 @@ import {users} from '../accounts/tables';
 import {selectCard, toCard, type CardRow} from '../catalogue/card';
 import {getMarketDates} from '../catalogue/marketDates';
 import type {ServerContext} from '../context';
+import type {Database} from '../database/connection';
 import {selectJsonObject} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {topFiveItems} from '../diary/tables';
@@ -60,4 +61,14 @@ export async function getProfile(
     blocked,
     topFive: topFive.map(card => toCard(card, marketDates)),
   };
+}
+
+/** Tells a user's empty list from an unknown user. */
+export async function assertUserExists(
+  db: Database,
+  userId: string,
+): Promise<void> {
+  if ((await db.$count(users, eq(users.id, userId))) === 0) {
+    throw socialErrors.userNotFound();
+  }
 }

@@ -23,3 +23,8 @@ export function isFollowedByViewer(userId: SQLWrapper): SQL<boolean> {
     where ${follows.followerId} = ${viewerIdPlaceholder}
       and ${follows.followeeId} = ${userId}`})`;
 }
+
+/** A subquery, for a query that binds `viewerId`. Friends are the people one follows. */
+export const friendIds = sql`
+  select ${follows.followeeId} from ${follows}
+  where ${follows.followerId} = ${viewerIdPlaceholder}`;

@@ -1,0 +1,70 @@
+import type {Page, PageQuery} from '@bambalina/core/api/pagination';
+import type {Entry} from '@bambalina/core/diary/entry';
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import type {SessionUser} from '../accounts/sessions';
+import {getMarketDates} from '../catalogue/marketDates';
+import type {ServerContext} from '../context';
+import {decodeTimeCursor} from '../database/newestFirst';
+import {definePreparedQuery} from '../database/preparedQuery';
+import {entryJson, toEntry} from '../diary/entry';
+import {logEntries} from '../diary/tables';
+import {buildPage} from '../http/cursor';
+import {
+  activityOrder,
+  getActivitySortKey,
+  isAfterActivityCursor,
+} from './activityOrder';
+import {friendIds} from './relationships';
+
+const rowLimit = sql.placeholder('rowLimit');
+
+/** Selects one page from the newest `limitPerAuthor` entries of each of `authorIds`. */
+function selectNewestEntries(authorIds: SQL, limitPerAuthor: SQLWrapper): SQL {
+  return sql`
+    select newest.id, newest.user_id
+    from (${authorIds}) as authors(id), lateral (
+      select ${logEntries.id}, ${logEntries.userId}, ${logEntries.activityAt}
+      from ${logEntries}
+      where ${logEntries.userId} = authors.id and ${logEntries.inFeed} and ${isAfterActivityCursor}
+      order by ${activityOrder}
+      limit ${limitPerAuthor}
+    ) as newest
+    order by newest.activity_at desc, newest.id desc
+    limit ${rowLimit}`;
+}
+
+// A page of N entries comes from the N friends with the newest entries at most,
+// so every other friend costs one index probe instead of N rows.
+const pageAuthorIds = sql`
+  select user_id from (${selectNewestEntries(friendIds, sql`1`)}) as page_authors`;
+
+const pageEntryIds = sql`
+  select id from (${selectNewestEntries(pageAuthorIds, rowLimit)}) as page_entries`;
+
+const feedQuery = definePreparedQuery(db =>
+  db
+    .select({entry: entryJson})
+    .from(logEntries)
+    .where(sql`${logEntries.id} = any(array(${pageEntryIds}))`)
+    .orderBy(activityOrder)
+    .prepare('list_feed'),
+);
+
+/** Needs no block condition, because a block ends follows in both directions. */
+export async function listFeed(
+  {db, clock}: ServerContext,
+  viewer: SessionUser,
+  {cursor, limit}: PageQuery,
+): Promise<Page<Entry>> {
+  const rows = await feedQuery(db).execute({
+    viewerId: viewer.id,
+    rowLimit: limit + 1,
+    ...decodeTimeCursor(cursor),
+  });
+  const marketDates = getMarketDates(clock.now());
+  return buildPage(rows, {
+    limit,
+    getSortKey: getActivitySortKey,
+    toItem: ({entry}) => toEntry(entry, viewer, marketDates),
+  });
+}

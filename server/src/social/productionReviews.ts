@@ -1,0 +1,102 @@
+import type {Page} from '@bambalina/core/api/pagination';
+import type {Review} from '@bambalina/core/social/review';
+import type {ReviewsQuery} from '@bambalina/core/social/routes';
+import {idSchema, instantSchema} from '@bambalina/core/validation/scalars';
+import {desc, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import type {SessionUser} from '../accounts/sessions';
+import {getMarketDates} from '../catalogue/marketDates';
+import {assertProductionExists} from '../catalogue/assertProductionExists';
+import type {ServerContext} from '../context';
+import {definePreparedQuery} from '../database/preparedQuery';
+import {logEntries} from '../diary/tables';
+import {buildPage, decodeCursor} from '../http/cursor';
+import {
+  activityOrder,
+  getActivitySortKey,
+  isAfterActivityCursor,
+} from './activityOrder';
+import {friendEntries} from './friendEntries';
+import {
+  getViewerParams,
+  isReadableReview,
+  reviewColumns,
+  toReview,
+} from './review';
+
+// The list is two branches, each newest first and limited to one page: the
+// leading reviews (the friends', if `friendsFirst` is set), then the remaining ones.
+
+const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
+const rowLimit = sql.placeholder('rowLimit');
+const isLeading = sql`(${sql.placeholder('friendsFirst')} and ${reviewColumns.byFriend})`;
+
+const leadingIds = sql`
+  select ${logEntries.id} from ${friendEntries}
+  where ${sql.placeholder('includesLeading')}
+    and ${isReadableReview}
+    and (${logEntries.activityAt}, ${logEntries.id})
+      < (${sql.placeholder('leadingCursorTime')}, ${sql.placeholder('cursorId')})
+  order by ${activityOrder}
+  limit ${rowLimit}`;
+
+const remainingIds = sql`
+  select ${logEntries.id} from ${logEntries}
+  where ${logEntries.productionId} = ${sql.placeholder('productionId')}
+    and ${isReadableReview}
+    and ${isAfterActivityCursor}
+    and not ${isLeading}
+  order by ${activityOrder}
+  limit ${rowLimit}`;
+
+const reviewsQuery = definePreparedQuery(db =>
+  db
+    .select(reviewColumns)
+    .from(logEntries)
+    .where(
+      sql`${logEntries.id} = any(array((${leadingIds}) union all (${remainingIds})))`,
+    )
+    .orderBy(desc(isLeading), activityOrder)
+    .limit(rowLimit)
+    .prepare('list_reviews'),
+);
+
+/** A cursor inside the leading branch leaves the remaining branch at its start. */
+function decodeReviewCursor(cursor: string | undefined, friendsFirst: boolean) {
+  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const isInLeading = sortKey?.[0] ?? true;
+  const time = sortKey ? new Date(sortKey[1]) : 'infinity';
+  return {
+    includesLeading: friendsFirst && isInLeading,
+    leadingCursorTime: time,
+    cursorTime: isInLeading ? 'infinity' : time,
+    cursorId: sortKey?.[2] ?? null,
+  };
+}
+
+export async function listReviews(
+  {db, clock}: ServerContext,
+  viewer: SessionUser | null,
+  productionId: string,
+  {friendsFirst, cursor, limit}: ReviewsQuery,
+): Promise<Page<Review>> {
+  const rows = await reviewsQuery(db).execute({
+    productionId,
+    friendsFirst,
+    rowLimit: limit + 1,
+    ...getViewerParams(viewer),
+    ...decodeReviewCursor(cursor, friendsFirst),
+  });
+  if (rows.length === 0) {
+    await assertProductionExists(db, productionId);
+  }
+  const marketDates = getMarketDates(clock.now());
+  return buildPage(rows, {
+    limit,
+    getSortKey: row => [
+      friendsFirst && row.byFriend,
+      ...getActivitySortKey(row),
+    ],
+    toItem: row => toReview(row, viewer, marketDates),
+  });
+}
