@@ -72,7 +72,10 @@ export interface Pickers {
 }
 
 export interface CardCapture {
-  /** Resolves to the URI of a PNG of exactly `size` pixels. */
+  /**
+   * Resolves to the URI of a PNG of exactly `size` pixels. `view` is laid out
+   * at `size` divided by the pixel ratio, so the capture needs no resampling.
+   */
   capturePng(
     view: View,
     size: {width: number; height: number},

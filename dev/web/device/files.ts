@@ -1,4 +1,4 @@
-import html2canvas from 'html2canvas-pro';
+import {domToPng} from 'modern-screenshot';
 import type {
   CardCapture,
   PhotoLibrary,
@@ -67,13 +67,15 @@ export const photoLibrary: PhotoLibrary = {
 };
 
 export const cardCapture: CardCapture = {
-  async capturePng(view, size) {
-    // react-native-web renders a View as a DOM element.
-    const canvas = await html2canvas(view as unknown as HTMLElement, {
+  // react-native-web renders a View as a DOM element.
+  capturePng: (view, size) =>
+    domToPng(view as unknown as HTMLElement, {
       ...size,
-      scale: 1,
-      logging: false,
-    });
-    return canvas.toDataURL('image/png');
-  },
+      style: {
+        width: `${size.width / devicePixelRatio}px`,
+        height: `${size.height / devicePixelRatio}px`,
+        transform: `scale(${devicePixelRatio})`,
+        transformOrigin: '0 0',
+      },
+    }),
 };
