@@ -64,6 +64,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_handle_format" CHECK ("users"."handle" ~ '^[a-z0-9_]{3,20}$')
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue_edit_counts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"edit_count" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "credits" (
 	"production_id" uuid NOT NULL,
 	"position" integer NOT NULL,

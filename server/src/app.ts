@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
@@ -29,6 +30,7 @@ export async function buildApp(
   registerErrorHandlers(app);
   registerRequestLog(app);
   await app.register(helmet);
+  await app.register(etag, {weak: true});
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,

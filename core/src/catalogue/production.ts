@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {utcOffsetsSchema} from '../time/marketTime';
 import {genreSchema} from './genres';
 import {marketSchema} from './markets';
 import {PRODUCTION_STATUSES} from './status';
@@ -25,10 +26,12 @@ export const cardSchema = z.object({
   venue: venueSummarySchema,
 });
 
+export const creditSchema = z.object({name: z.string(), role: z.string()});
+
 export const productionDetailSchema = cardSchema.extend({
   work: z.object({id: z.string(), title: z.string()}),
   synopsis: z.string().nullable(),
-  credits: z.array(z.object({name: z.string(), role: z.string()})),
+  credits: z.array(creditSchema),
   ticketUrl: z.string().nullable(),
   scoreCounts: z
     .array(z.number())
@@ -37,9 +40,11 @@ export const productionDetailSchema = cardSchema.extend({
   upcomingStartTimes: z
     .array(z.string())
     .describe('The next 28 days, or else the first performance after them'),
+  utcOffsets: utcOffsetsSchema,
 });
 
 export type VenueSummary = z.output<typeof venueSummarySchema>;
+export type Credit = z.output<typeof creditSchema>;
 export type Card = z.output<typeof cardSchema>;
 export type ProductionDetail = z.output<typeof productionDetailSchema>;
 

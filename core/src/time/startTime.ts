@@ -9,6 +9,10 @@ export function getLocalTime(startTime: string): string {
   return startTime.slice(11, 16);
 }
 
+export function getLocalDateTime(startTime: string): string {
+  return startTime.slice(0, 16);
+}
+
 /** A performance before this local time belongs to the previous evening. */
 export const LATE_NIGHT_END_TIME = '05:00';
 

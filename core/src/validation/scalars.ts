@@ -32,3 +32,11 @@ export const instantSchema = z.iso.datetime({offset: true}).refine(
     es: 'Ingresá un momento entre los años 1970 y 9998.',
   }),
 );
+
+export const monthSchema = z.string().refine(
+  text => /^[1-9]\d{3}-(0[1-9]|1[0-2])$/.test(text),
+  withMessage({
+    en: 'Enter a month, as YYYY-MM.',
+    es: 'Ingresá un mes, como AAAA-MM.',
+  }),
+);

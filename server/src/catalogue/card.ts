@@ -7,6 +7,13 @@ import {selectImagePath} from '../images/imagePath';
 import type {MarketDates} from './marketDates';
 import {productions, venues, works} from './tables';
 
+export const venueSummaryJson = selectJsonObject({
+  id: venues.id,
+  name: venues.name,
+  area: venues.area,
+  market: venues.market,
+});
+
 /** For a query that joins `productions`, `works` and `venues`. */
 export const cardJson = selectJsonObject({
   id: productions.id,
@@ -19,12 +26,7 @@ export const cardJson = selectJsonObject({
   runtimeMin: productions.runtimeMin,
   ratingSum: productions.ratingSum,
   ratingCount: productions.ratingCount,
-  venue: selectJsonObject({
-    id: venues.id,
-    name: venues.name,
-    area: venues.area,
-    market: venues.market,
-  }),
+  venue: venueSummaryJson,
 });
 
 export type CardRow = SelectedValue<typeof cardJson>;

@@ -4,6 +4,7 @@ import {eq, sql} from 'drizzle-orm';
 import type {Database} from '../database/connection';
 import {selectJsonObject, type SelectedValue} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
+import {listUtcOffsets} from '../time/utcOffsets';
 import {formatZonedTime} from '../time/zonedTime';
 import {cardJson, toCard} from './card';
 import {catalogueErrors} from './errors';
@@ -11,7 +12,10 @@ import {getMarketDates, type MarketDates} from './marketDates';
 import {credits, productions, venues, works} from './tables';
 import {upcomingStartsJson} from './upcomingPerformances';
 
-const creditJson = selectJsonObject({name: credits.name, role: credits.role});
+export const creditJson = selectJsonObject({
+  name: credits.name,
+  role: credits.role,
+});
 
 export const creditsJson = sql<ProductionDetail['credits']>`array(
   select ${creditJson} from ${credits}
@@ -42,6 +46,7 @@ export function toProductionDetail(
     upcomingStartTimes: upcomingStarts.map(instant =>
       formatZonedTime(instant, timezone),
     ),
+    utcOffsets: listUtcOffsets(marketDates[card.venue.market], timezone),
   };
 }
 

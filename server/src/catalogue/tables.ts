@@ -5,6 +5,7 @@ import {PRODUCTION_STATUSES} from '@bambalina/core/catalogue/status';
 import {SCORES} from '@bambalina/core/diary/fields';
 import {sql} from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   date,
@@ -168,3 +169,9 @@ export const performances = pgTable(
     unique('performances_start_unique').on(table.productionId, table.startsAt),
   ],
 );
+
+/** Written by triggers. The sum over all rows is the version of the catalogue. */
+export const catalogueEditCounts = pgTable('catalogue_edit_counts', {
+  id: idColumn(),
+  editCount: bigint({mode: 'number'}).notNull(),
+});
