@@ -5,7 +5,11 @@ const {dependencies} = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm('dist', {recursive: true, force: true});
 await build({
-  entryPoints: {main: 'src/main.ts', admin: 'src/admin/main.ts'},
+  entryPoints: {
+    main: 'src/main.ts',
+    admin: 'src/admin/main.ts',
+    xlsxWorker: 'src/spreadsheets/table/xlsxWorker.js',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,0 +1,20 @@
+// An apostrophe makes a spreadsheet program treat a cell as text. Text that
+// already has one before a formula character gets another, so it reads back whole.
+export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@\t\r])/;
+
+export function unescapeFormula(text: string): string {
+  return text.replace(FORMULA_ESCAPE_PATTERN, '');
+}
+
+export function normalizeLineEndings(text: string): string {
+  return text.replace(/\r\n?/g, '\n');
+}
+
+/** Removes the differences that are invisible in a spreadsheet. */
+export function normalizeCellText(text: string): string {
+  return normalizeLineEndings(text)
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .normalize('NFC')
+    .trim();
+}
