@@ -1,0 +1,57 @@
+/** In the export's order. Each column's first header is the one that it writes. */
+export const COLUMN_HEADERS = {
+  market: ['market', 'mercado', 'plaza'],
+  venue: ['venue', 'theatre', 'theater', 'teatro', 'sala'],
+  area: ['area', 'zona', 'barrio'],
+  address: ['address', 'dirección', 'domicilio'],
+  lat: ['lat', 'latitude', 'latitud'],
+  lng: ['lng', 'lon', 'long', 'longitude', 'longitud'],
+  title: ['title', 'título'],
+  work: ['work', 'obra'],
+  versionLabel: ['version', 'version label'],
+  genres: ['genres', 'genre', 'géneros', 'género'],
+  openingDate: [
+    'opening_date',
+    'opening',
+    'estreno',
+    'fecha de estreno',
+    'fecha estreno',
+    'fecha de apertura',
+  ],
+  closingDate: [
+    'closing_date',
+    'closing',
+    'cierre',
+    'fecha de cierre',
+    'fecha cierre',
+  ],
+  schedule: ['schedule', 'horario', 'horarios', 'funciones'],
+  credits: ['credits', 'créditos', 'ficha técnica'],
+  synopsis: ['synopsis', 'sinopsis'],
+  runtimeMin: [
+    'runtime',
+    'runtime (min)',
+    'running time',
+    'duración',
+    'duración (min)',
+  ],
+  ticketUrl: [
+    'ticket_url',
+    'ticket link',
+    'tickets',
+    'entradas',
+    'enlace de entradas',
+    'link de entradas',
+    'url de entradas',
+    'url entradas',
+  ],
+  id: ['id'],
+} as const;
+
+export type ColumnKey = keyof typeof COLUMN_HEADERS;
+
+export const COLUMN_KEYS = Object.keys(COLUMN_HEADERS) as ColumnKey[];
+
+export function getDefaultHeader(key: ColumnKey): string {
+  return COLUMN_HEADERS[key][0];
+}

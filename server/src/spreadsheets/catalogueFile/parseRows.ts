@@ -1,0 +1,141 @@
+import type {Language, LocalizedText} from '@bambalina/core/text/language';
+import {getIssueMessage} from '@bambalina/core/validation/issueMessage';
+import type {z} from 'zod';
+import type {DateFormat} from '../table/dateCell';
+import {iterateInSlices} from '../table/iterateInSlices';
+import type {Table} from '../table/readTable';
+import type {TableRow} from '../table/tableRow';
+import {COLUMN_KEYS, type ColumnKey} from './columns';
+import {faultMessages, type Fault} from './faults';
+import {createRowSchema, type CatalogueRow} from './rowSchema';
+
+const REQUIRED_COLUMNS: ColumnKey[] = ['market', 'venue'];
+const REQUIRED_PRODUCTION_COLUMNS: ColumnKey[] = ['title', 'openingDate'];
+const VENUE_ROW_COLUMNS = new Set<string>([
+  ...REQUIRED_COLUMNS,
+  'area',
+  'address',
+  'lat',
+  'lng',
+  'id',
+]);
+const FORMULA_ERROR_PATTERN =
+  /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|NUM|DIV\/0)[!?])$/;
+const MAX_EXCERPT_LENGTH = 40;
+
+/** The non-empty cells of a row. */
+type Cells = Partial<Record<ColumnKey, string>>;
+
+type CellFault = Omit<Fault, 'rowNumber'>;
+
+export function findHeaderFaults({
+  headerRow,
+  columns,
+}: Table<ColumnKey>): Fault[] {
+  const keys = columns.map(({key}) => key);
+  const faults: CellFault[] = [
+    ...REQUIRED_COLUMNS.filter(key => !keys.includes(key)).map(column => ({
+      column,
+      message: faultMessages.missingColumn,
+    })),
+    ...columns
+      .filter(({key}, position) => key && keys.indexOf(key) < position)
+      .map(({index}) => ({
+        column: index,
+        message: faultMessages.repeatedColumn,
+      })),
+  ];
+  return faults.map(fault => ({rowNumber: headerRow.rowNumber, ...fault}));
+}
+
+export function listDateCells({columns, rows}: Table<ColumnKey>): string[] {
+  return columns
+    .filter(({key}) => key === 'openingDate' || key === 'closingDate')
+    .flatMap(({index}) => rows.map(({cells}) => cells[index] ?? ''));
+}
+
+function getCells({columns}: Table<ColumnKey>, row: TableRow): Cells {
+  const cells: Cells = {};
+  for (const {key, index} of columns) {
+    if (key && row.cells[index]) {
+      cells[key] = row.cells[index];
+    }
+  }
+  return cells;
+}
+
+function findExtraCell(
+  {headerRow}: Table<ColumnKey>,
+  row: TableRow,
+): CellFault[] {
+  const column = row.cells.findLastIndex(Boolean);
+  return column < headerRow.cells.length
+    ? []
+    : [{column, message: faultMessages.extraCell}];
+}
+
+function findMissingValues(cells: Cells): CellFault[] {
+  const isProduction = Object.keys(cells).some(
+    key => !VENUE_ROW_COLUMNS.has(key),
+  );
+  const faults: CellFault[] = [];
+  for (const column of COLUMN_KEYS) {
+    const text = cells[column];
+    if (text && FORMULA_ERROR_PATTERN.test(text)) {
+      faults.push({column, message: faultMessages.formulaError});
+    } else if (!text && REQUIRED_COLUMNS.includes(column)) {
+      faults.push({column, message: faultMessages.required});
+    } else if (
+      !text &&
+      isProduction &&
+      REQUIRED_PRODUCTION_COLUMNS.includes(column)
+    ) {
+      faults.push({column, message: faultMessages.requiredForProduction});
+    }
+  }
+  return faults;
+}
+
+function toCellFault(issue: z.core.$ZodIssue, cells: Cells): CellFault {
+  const column = issue.path[0] as ColumnKey;
+  const text = (cells[column] ?? '').replace(/\p{Control}/gu, ' ');
+  const excerpt =
+    text.length > MAX_EXCERPT_LENGTH
+      ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…`
+      : text;
+  const describeIssue = (language: Language) =>
+    `“${excerpt}”: ${getIssueMessage(issue, language) ?? faultMessages.tooManyItems[language]}`;
+  const message: LocalizedText = {
+    en: describeIssue('en'),
+    es: describeIssue('es'),
+  };
+  return {column, message};
+}
+
+/** Returns the valid rows, and one fault for each invalid cell of the others. */
+export async function parseRows(
+  table: Table<ColumnKey>,
+  dateFormat: DateFormat,
+): Promise<{rows: CatalogueRow[]; faults: Fault[]}> {
+  const rowSchema = createRowSchema(dateFormat);
+  const rows: CatalogueRow[] = [];
+  const faults: Fault[] = [];
+  for await (const tableRow of iterateInSlices(table.rows)) {
+    const {rowNumber} = tableRow;
+    const cells = getCells(table, tableRow);
+    const {data, error} = rowSchema.safeParse(cells);
+    const cellFaults = [
+      ...(error?.issues ?? []).map(issue => toCellFault(issue, cells)),
+      ...findMissingValues(cells),
+      ...findExtraCell(table, tableRow),
+    ];
+    const faultsByColumn = new Map(
+      cellFaults.map(fault => [fault.column, {rowNumber, ...fault}]),
+    );
+    faults.push(...faultsByColumn.values());
+    if (cellFaults.length === 0 && data?.market && data.venue) {
+      rows.push({...data, market: data.market, venue: data.venue, rowNumber});
+    }
+  }
+  return {rows, faults};
+}
