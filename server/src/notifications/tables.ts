@@ -1,10 +1,11 @@
+import {NOTIFICATION_TYPES} from '@bambalina/core/notifications/notification';
 import {sql} from 'drizzle-orm';
 import {boolean, index, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {sessions, userIdColumn} from '../accounts/tables';
 import {idColumn, instantColumn} from '../database/columns';
 import {logEntries} from '../diary/tables';
 
-export const notificationType = pgEnum('notification_type', ['follow', 'like']);
+export const notificationType = pgEnum('notification_type', NOTIFICATION_TYPES);
 
 export const notifications = pgTable(
   'notifications',
