@@ -30,7 +30,7 @@ export const emailCodeSchema = z
     }),
   );
 
-const handleSchema = z
+export const handleSchema = z
   .string()
   .trim()
   .toLowerCase()

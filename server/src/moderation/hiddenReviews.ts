@@ -1,11 +1,10 @@
-import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, eq, ne, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {users} from '../accounts/tables';
+import type {Database} from '../database/connection';
+import {logEntries} from '../diary/tables';
 import {moderationCases} from './tables';
 
-/**
- * The value of `log_entries.hidden`. Whoever changes a case or a suspension
- * locks the author's row and stores this expression again.
- */
+/** The value of `log_entries.hidden`. */
 export function selectIsReviewHidden(
   authorId: string,
   productionId: string | SQLWrapper,
@@ -19,4 +18,16 @@ export function selectIsReviewHidden(
         and ${moderationCases.hidden}
     )
   )`;
+}
+
+/** Call after changing a case or a suspension, with the author's row locked. */
+export async function syncHiddenReviews(
+  tx: Database,
+  authorId: string,
+): Promise<void> {
+  const hidden = selectIsReviewHidden(authorId, logEntries.productionId);
+  await tx
+    .update(logEntries)
+    .set({hidden})
+    .where(and(eq(logEntries.userId, authorId), ne(logEntries.hidden, hidden)));
 }

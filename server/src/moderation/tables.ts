@@ -1,3 +1,4 @@
+import {REPORT_STATUSES} from '@bambalina/core/moderation/report';
 import {
   boolean,
   foreignKey,
@@ -12,11 +13,7 @@ import {userIdColumn, users} from '../accounts/tables';
 import {productions} from '../catalogue/tables';
 import {idColumn, instantColumn} from '../database/columns';
 
-export const reportStatus = pgEnum('report_status', [
-  'open',
-  'upheld',
-  'dismissed',
-]);
+export const reportStatus = pgEnum('report_status', REPORT_STATUSES);
 
 /** Keyed by author and production, so that recreating an entry cannot unhide it. */
 export const moderationCases = pgTable(
