@@ -7,6 +7,7 @@ import {ListingsScreen} from '../screens/Listings/ListingsScreen';
 import {MyListsScreen} from '../screens/MyLists/MyListsScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
 import {SearchScreen} from '../screens/Search/SearchScreen';
+import {useNotificationPolling} from '../hooks/useNotifications';
 import {usePushNotifications} from '../hooks/usePushNotifications';
 import type {TabParams} from './routes';
 import {TabBar} from './TabBar';
@@ -21,6 +22,7 @@ function renderTabBar(props: BottomTabBarProps) {
 /** Always mounted under the stack, so it also hosts the hooks that navigate. */
 export function TabNavigator() {
   useSignInAfterExpiry();
+  useNotificationPolling();
   usePushNotifications();
   return (
     <Tabs.Navigator
