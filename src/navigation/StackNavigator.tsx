@@ -11,6 +11,7 @@ import {PasskeysScreen} from '../screens/Passkeys/PasskeysScreen';
 import {ProductionScreen} from '../screens/Production/ProductionScreen';
 import {UserScreen} from '../screens/Profile/UserScreen';
 import {RateAndReviewScreen} from '../screens/RateAndReview/RateAndReviewScreen';
+import {ReportReviewScreen} from '../screens/ReportReview/ReportReviewScreen';
 import {ReviewScreen} from '../screens/Review/ReviewScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {ShareProductionScreen} from '../screens/Share/ShareProductionScreen';
@@ -63,6 +64,7 @@ export function StackNavigator() {
           }}>
           <Stack.Screen name="RateAndReview" component={RateAndReviewScreen} />
           <Stack.Screen name="EditVisit" component={EditVisitScreen} />
+          <Stack.Screen name="ReportReview" component={ReportReviewScreen} />
         </Stack.Group>
       )}
       {user?.role === 'editor' && editorScreens}

@@ -38,6 +38,7 @@ export function createLinking(serverUrl: string): LinkingOptions<StackParams> {
         UserLog: 'UserLog/:userId',
         Follows: 'Follows/:userId/:list',
         FindPeople: 'FindPeople',
+        ReportReview: 'ReportReview/:reviewId',
         Notifications: 'Notifications',
         SignIn: 'SignIn',
         Settings: 'Settings',

@@ -29,6 +29,7 @@ export type StackParams = EditorParams & {
   Follows: {userId: string; list: 'followers' | 'following'};
   FindPeople: undefined;
   Review: {reviewId: string};
+  ReportReview: {reviewId: string};
   Notifications: undefined;
   SignIn: undefined;
   Settings: undefined;
