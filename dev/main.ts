@@ -9,9 +9,11 @@ import {INBOX_PATH} from './devEndpoints';
 import {findFreePort} from './freePort';
 import {startInbox} from './inbox';
 import {dropDatabase, ensureDatabase} from './localDatabase';
+import {createLocalPush} from './localPush';
 import {createLocalSettings, createRaisedLimits} from './localSettings';
 import {createApiProxy} from './preview/apiProxy';
 import {createInboxPlugin} from './preview/inboxPlugin';
+import {createPushPlugin} from './preview/pushPlugin';
 import {createViteConfig} from './preview/viteConfig';
 import {loadSamples} from './samples/loadSamples';
 
@@ -37,6 +39,7 @@ async function main(): Promise<void> {
   }
   const databaseUrl = await ensureDatabase(databaseName);
   const inbox = await startInbox();
+  const push = createLocalPush();
   const previewPort = await findFreePort(PREVIEW_PORT);
   const settings = createLocalSettings({
     DATABASE_URL: databaseUrl,
@@ -48,6 +51,7 @@ async function main(): Promise<void> {
   const server = await startServer({
     settings,
     mailer: createSmtpMailer(settings),
+    push,
     clock: systemClock,
     limits: createRaisedLimits(),
     logger: createLogger('warn'),
@@ -56,7 +60,7 @@ async function main(): Promise<void> {
 
   const preview = await createServer(
     mergeConfig(createViteConfig('development'), {
-      plugins: [createInboxPlugin(inbox)],
+      plugins: [createInboxPlugin(inbox), createPushPlugin(push)],
       server: {
         host: '127.0.0.1',
         port: previewPort,

@@ -56,6 +56,11 @@ export function DevPanel() {
           </li>
         ))}
       </ul>
+      <h2>Push</h2>
+      <p>
+        Sign in, open the bell and turn on notifications. Then follow that
+        account from a private window.
+      </p>
     </>
   );
 }

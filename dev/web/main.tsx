@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
+import {browserPush} from './browserPush';
 import {browserDevice} from './device/browserDevice';
 import {DevPanel} from './DevPanel';
 import './preview.css';
@@ -13,6 +14,6 @@ function createRootAt(elementId: string) {
 }
 
 createRootAt('app').render(
-  <App device={browserDevice} apiUrl={location.origin} />,
+  <App device={browserDevice} apiUrl={location.origin} push={browserPush} />,
 );
 createRootAt('dev-panel').render(<DevPanel />);

@@ -2,7 +2,9 @@ import {systemClock} from '@bambalina/core/time/clock';
 import {test as baseTest, expect} from '@playwright/test';
 import {mergeConfig, preview} from 'vite';
 import {findFreePort} from '../../dev/freePort';
+import {createLocalPush} from '../../dev/localPush';
 import {createApiProxy} from '../../dev/preview/apiProxy';
+import {createPushPlugin} from '../../dev/preview/pushPlugin';
 import {createViteConfig} from '../../dev/preview/viteConfig';
 import {startTestServer} from '../../server/test/support/startTestServer';
 
@@ -26,12 +28,15 @@ export const test = baseTest.extend({
     async ({}, use) => {
       const port = await findFreePort();
       const previewUrl = `http://localhost:${port}`;
+      const push = createLocalPush();
       const server = await startTestServer({
+        push,
         clock: systemClock,
         variables: {PUBLIC_URL: previewUrl},
       });
       const previewServer = await preview(
         mergeConfig(createViteConfig('production'), {
+          plugins: [createPushPlugin(push)],
           preview: {
             host: '127.0.0.1',
             port,
@@ -40,7 +45,7 @@ export const test = baseTest.extend({
           },
         }),
       );
-      await use({...server, previewUrl});
+      await use({...server, previewUrl, push});
       await previewServer.close();
       await server.stop();
     },

@@ -7,7 +7,7 @@ import type {
   LocaleSettings,
 } from '../../../src/device/Device';
 import {cardCapture, photoLibrary, pickers, sharing} from './files';
-import {notifications} from './notifications';
+import {notifications, openPermissionSettings} from './notifications';
 import {passkeys} from './passkeys';
 import {BlurView, DateTimePicker, RemoteImage} from './views';
 
@@ -57,8 +57,7 @@ export const browserDevice: Device = {
     async openUrl(url) {
       window.open(url, '_blank', 'noopener');
     },
-    // A page cannot open the browser's settings.
-    openAppSettings: async () => {},
+    openAppSettings: openPermissionSettings,
   },
   passkeys,
   pickers,
