@@ -30,6 +30,8 @@ export interface SheetFrameProps {
   onClose: () => void;
   /** Stays in view under the scrolling body, above the keyboard. */
   footer?: ReactNode;
+  /** Makes the sheet full height and leaves scrolling to a virtualized list. */
+  hasOwnList?: boolean;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function SheetFrame({
   title,
   onClose,
   footer,
+  hasOwnList,
   children,
 }: SheetFrameProps) {
   const {t} = useTranslation();
@@ -61,6 +64,7 @@ export function SheetFrame({
         onAccessibilityEscape={onClose}
         style={[
           styles.sheet,
+          hasOwnList && layout.fill,
           {
             marginTop: insets.top + spacing.sm,
             marginBottom: Math.max(insets.bottom, 12),
@@ -77,12 +81,16 @@ export function SheetFrame({
             onPress={onClose}
           />
         </View>
-        <View style={[styles.surface, styles.body]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+        <View style={[styles.surface, styles.body, hasOwnList && layout.fill]}>
+          {hasOwnList ? (
+            <View style={[styles.content, layout.fill]}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </Animated.View>
