@@ -1,3 +1,25 @@
-export function EditTopFiveScreen() {
-  return null;
+import {useTranslation} from 'react-i18next';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {StackHeader} from '../../components/StackHeader';
+import {useProfile} from '../../hooks/useProfile';
+import {useUserId} from '../../hooks/useSession';
+import type {ScreenProps} from '../../navigation/routes';
+import {TopFiveEditor} from './TopFiveEditor';
+
+export function EditTopFiveScreen({navigation}: ScreenProps<'EditTopFive'>) {
+  const {t} = useTranslation();
+  const profileQuery = useProfile(useUserId());
+  return (
+    <Screen header={<StackHeader title={t('topFive.title')} />}>
+      <QueryBoundary query={profileQuery}>
+        {({topFive}) => (
+          <TopFiveEditor
+            storedProductions={topFive}
+            onSaved={() => navigation.goBack()}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
 }
