@@ -1,5 +1,11 @@
 import {expect, test} from 'vitest';
-import {filterSeenEntries, listSeenVisits, listSeenYears} from './seenList';
+import {
+  EMPTY_SEEN_FILTER,
+  filterSeenEntries,
+  groupVisitsByMonth,
+  listSeenVisits,
+  listSeenYears,
+} from './seenList';
 
 function createEntry(market, ...dates) {
   return {
@@ -41,4 +47,24 @@ test('an entry matches the year of an earlier visit', () => {
 
 test('the years with a visit are listed latest first', () => {
   expect(listSeenYears(entries)).toEqual(['2027', '2026', '2025']);
+});
+
+test('each month gets one heading with its visit count', () => {
+  const entry = createEntry(
+    'WE',
+    '2026-12-20',
+    '2026-12-01',
+    '2025-12-05',
+    null,
+  );
+  const items = groupVisitsByMonth(listSeenVisits([entry], EMPTY_SEEN_FILTER));
+  expect(items.map(item => item.visit?.id ?? item)).toEqual([
+    {month: '2026-12', visitCount: 2},
+    '2026-12-20',
+    '2026-12-01',
+    {month: '2025-12', visitCount: 1},
+    '2025-12-05',
+    {month: null, visitCount: 1},
+    'null',
+  ]);
 });

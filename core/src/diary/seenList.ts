@@ -14,6 +14,19 @@ export interface SeenFilter {
   market: Market | null;
 }
 
+export const EMPTY_SEEN_FILTER: SeenFilter = {year: null, market: null};
+
+export interface SeenVisit<Entry> {
+  entry: Entry;
+  visit: Visit;
+}
+
+export interface MonthHeading {
+  /** `YYYY-MM`, or null for undated visits. */
+  month: string | null;
+  visitCount: number;
+}
+
 function getYear({seenOn}: Visit): string | undefined {
   return seenOn?.slice(0, 4);
 }
@@ -45,7 +58,7 @@ export function filterSeenEntries<Entry extends VisitedEntry>(
 export function listSeenVisits<Entry extends VisitedEntry>(
   entries: Entry[],
   filter: SeenFilter,
-): {entry: Entry; visit: Visit}[] {
+): SeenVisit<Entry>[] {
   return filterSeenEntries(entries, filter)
     .flatMap(entry => entry.visits.map(visit => ({entry, visit})))
     .filter(({visit}) => matchesYear(visit, filter.year))
@@ -54,4 +67,22 @@ export function listSeenVisits<Entry extends VisitedEntry>(
         compareSeenDates(left.visit.seenOn, right.visit.seenOn) ||
         (left.visit.id < right.visit.id ? -1 : 1),
     );
+}
+
+/** Inserts a heading before the first visit of each month. */
+export function groupVisitsByMonth<Entry>(
+  sortedVisits: SeenVisit<Entry>[],
+): (MonthHeading | SeenVisit<Entry>)[] {
+  const items: (MonthHeading | SeenVisit<Entry>)[] = [];
+  let heading: MonthHeading | undefined;
+  for (const item of sortedVisits) {
+    const month = item.visit.seenOn?.slice(0, 7) ?? null;
+    if (heading?.month !== month) {
+      heading = {month, visitCount: 0};
+      items.push(heading);
+    }
+    heading.visitCount += 1;
+    items.push(item);
+  }
+  return items;
 }

@@ -1,3 +1,97 @@
 import {defineStrings} from '../defineStrings';
 
-export const lists = defineStrings({en: {}, es: {}});
+export const lists = defineStrings({
+  en: {
+    segments: {watchlist: 'Want to see', seen: 'Seen', ranking: 'Ranking'},
+    guestGhost: 'Your seat',
+    guest: 'Sign in to save shows and keep a diary of everything you see.',
+    browse: 'Browse listings',
+    filters: {
+      year: 'Year',
+      allYears: 'All years',
+      market: 'Market',
+      allMarkets: 'All markets',
+      emptyGhost: 'No match',
+      empty: 'No shows match these filters',
+      clear: 'Clear filters',
+    },
+    watchlist: {
+      count_one: '{{count, number}} show',
+      count_other: '{{count, number}} shows',
+      planTrip: 'Plan a trip',
+      next: 'Next: {{start}}',
+      opens: 'Opens {{date}}',
+      lastChance: 'Last chance · closes {{date}}',
+      remove: 'Remove',
+      removeTitle: 'Remove {{title}}',
+      removed: '{{title}} removed',
+      undo: 'Undo',
+      emptyGhost: 'Up next',
+      empty: 'Tap Want to see on a show to keep it here.',
+    },
+    seen: {
+      count_one: '{{count, number}} visit',
+      count_other: '{{count, number}} visits',
+      editVisit: 'Edit visit to {{title}}',
+      emptyGhost: 'Act one',
+      empty:
+        'Mark a show as seen to start your diary, or bring the one you already keep.',
+      importHistory: 'Import my history',
+    },
+    ranking: {
+      ghost: 'Your best',
+      count_one: '{{count, number}} production',
+      count_other: '{{count, number}} productions',
+      order: 'By score, then most recent',
+      seenOn: 'Seen {{date}}',
+      empty: 'Rate the shows you’ve seen to build your ranking.',
+    },
+  },
+  es: {
+    segments: {watchlist: 'Quiero ver', seen: 'Vistas', ranking: 'Ranking'},
+    guestGhost: 'Tu butaca',
+    guest:
+      'Iniciá sesión para guardar obras y llevar un diario de todo lo que ves.',
+    browse: 'Ver la cartelera',
+    filters: {
+      year: 'Año',
+      allYears: 'Todos los años',
+      market: 'Circuito',
+      allMarkets: 'Todos los circuitos',
+      emptyGhost: 'Sala vacía',
+      empty: 'Ninguna obra coincide con estos filtros',
+      clear: 'Limpiar filtros',
+    },
+    watchlist: {
+      count_one: '{{count, number}} obra',
+      count_other: '{{count, number}} obras',
+      planTrip: 'Planear un viaje',
+      next: 'Próxima: {{start}}',
+      opens: 'Estrena el {{date}}',
+      lastChance: 'Últimas funciones · hasta el {{date}}',
+      remove: 'Quitar',
+      removeTitle: 'Quitar {{title}}',
+      removed: 'Quitaste {{title}}',
+      undo: 'Deshacer',
+      emptyGhost: 'Pendientes',
+      empty: 'Tocá Quiero ver en una obra para guardarla acá.',
+    },
+    seen: {
+      count_one: '{{count, number}} visita',
+      count_other: '{{count, number}} visitas',
+      editVisit: 'Editar la visita a {{title}}',
+      emptyGhost: 'Primer acto',
+      empty:
+        'Marcá una obra como vista para empezar tu diario, o traé el que ya llevás.',
+      importHistory: 'Importar mi historial',
+    },
+    ranking: {
+      ghost: 'Tu podio',
+      count_one: '{{count, number}} producción',
+      count_other: '{{count, number}} producciones',
+      order: 'Por puntaje y fecha',
+      seenOn: 'Vista el {{date}}',
+      empty: 'Puntuá las obras que viste para armar tu ranking.',
+    },
+  },
+});

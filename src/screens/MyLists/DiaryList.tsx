@@ -1,0 +1,32 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {useRef} from 'react';
+import {RefreshControl} from 'react-native';
+import {useDiaryQuery} from '../../hooks/useDiary';
+import {useLayout} from '../../hooks/useLayout';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {spacing} from '../../styles/theme';
+
+export function DiaryList<Item>(listProps: FlashListProps<Item>) {
+  const {tabBottomPadding, columnPadding} = useLayout();
+  const refreshProps = usePullToRefresh(useDiaryQuery().refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  return (
+    <FlashList
+      {...listProps}
+      ref={listRef}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={{
+        paddingTop: spacing.sm,
+        paddingHorizontal: columnPadding,
+        paddingBottom: tabBottomPadding,
+      }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import {MARKET_NAMES, MARKETS} from '@bambalina/core/catalogue/markets';
+import {
+  EMPTY_SEEN_FILTER,
+  listSeenYears,
+  type SeenFilter,
+} from '@bambalina/core/diary/seenList';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {EmptyState} from '../../components/EmptyState';
+import {MenuChip} from '../../components/MenuChip';
+import type {SeenEntry} from '../../services/diaryLists';
+import {layout} from '../../styles/layout';
+
+export interface SeenFilterProps {
+  entries: SeenEntry[];
+  filter: SeenFilter;
+  onFilterChange: (filter: SeenFilter) => void;
+}
+
+export function SeenFilters({
+  entries,
+  filter,
+  onFilterChange,
+}: SeenFilterProps) {
+  const {t} = useTranslation();
+  const years = useMemo(() => listSeenYears(entries), [entries]);
+  return (
+    <View style={[layout.row, styles.chips]}>
+      <MenuChip
+        icon="calendar-blank-outline"
+        title={t('lists.filters.year')}
+        options={[
+          {value: null, label: t('lists.filters.allYears')},
+          ...years.map(year => ({value: year, label: year})),
+        ]}
+        value={filter.year}
+        onChange={year => onFilterChange({...filter, year})}
+      />
+      <MenuChip
+        icon="map-marker-outline"
+        title={t('lists.filters.market')}
+        options={[
+          {value: null, label: t('lists.filters.allMarkets')},
+          ...MARKETS.map(value => ({value, label: MARKET_NAMES[value]})),
+        ]}
+        value={filter.market}
+        onChange={market => onFilterChange({...filter, market})}
+      />
+    </View>
+  );
+}
+
+export function NoFilterMatches({
+  onFilterChange,
+}: Pick<SeenFilterProps, 'onFilterChange'>) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      art="seat"
+      ghost={t('lists.filters.emptyGhost')}
+      message={t('lists.filters.empty')}
+      action={{
+        label: t('lists.filters.clear'),
+        onPress: () => onFilterChange(EMPTY_SEEN_FILTER),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {flexWrap: 'wrap', rowGap: 0},
+});

@@ -1,0 +1,93 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {useLayout} from '../../hooks/useLayout';
+import {layout} from '../../styles/layout';
+import {colors, durations, radii, spacing} from '../../styles/theme';
+
+const ACTIVATION_DISTANCE = 12;
+const REMOVAL_DISTANCE = 110;
+/** A flick counts as the distance that it would travel in this time. */
+const PROJECTION_SECONDS = 0.05;
+const TIMING = {duration: durations.fade};
+
+interface SwipeToRemoveProps {
+  onRemove: () => Promise<void>;
+  children: ReactNode;
+}
+
+export function SwipeToRemove({onRemove, children}: SwipeToRemoveProps) {
+  const {t} = useTranslation();
+  const {contentWidth} = useLayout();
+  const translateX = useSharedValue(0);
+
+  async function finishRemoval() {
+    await onRemove();
+    // The list recycles this row for another production.
+    translateX.set(0);
+  }
+
+  const pan = usePanGesture({
+    activeOffsetX: -ACTIVATION_DISTANCE,
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onUpdate: ({translationX}) => {
+      'worklet';
+      translateX.set(Math.min(translationX, 0));
+    },
+    onDeactivate: ({translationX, velocityX, canceled}) => {
+      'worklet';
+      const distance = -(translationX + velocityX * PROJECTION_SECONDS);
+      translateX.set(
+        canceled || distance < REMOVAL_DISTANCE
+          ? withTiming(0, TIMING)
+          : withTiming(-contentWidth, TIMING, () =>
+              scheduleOnRN(finishRemoval),
+            ),
+      );
+    },
+  });
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: translateX.get()}],
+    pointerEvents: translateX.get() === 0 ? 'auto' : 'none',
+  }));
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View style={styles.clip}>
+        <Animated.View style={animatedStyle}>
+          {children}
+          <View aria-hidden style={[layout.row, styles.label]}>
+            <Icon name="bookmark-remove-outline" color="inverse" />
+            <AppText variant="label" color="inverse" bold>
+              {t('lists.watchlist.remove')}
+            </AppText>
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: {overflow: 'hidden'},
+  label: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: '100%',
+    width: '100%',
+    marginLeft: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.rose,
+  },
+});

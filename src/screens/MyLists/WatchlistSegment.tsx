@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {useWatchlist} from '../../hooks/useDiary';
+import {useNow} from '../../hooks/useNow';
+import {useAppNavigation} from '../../navigation/routes';
+import {BrowsePrompt} from './BrowsePrompt';
+import {DiaryList} from './DiaryList';
+import {ListSummary} from './ListSummary';
+import {WatchlistRow} from './WatchlistRow';
+
+export function WatchlistSegment() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const watchlist = useWatchlist();
+  const now = useNow();
+  return (
+    <DiaryList
+      data={watchlist}
+      renderItem={({item}) => (
+        <WatchlistRow
+          production={item.production}
+          isPending={item.isPending}
+          now={now}
+        />
+      )}
+      keyExtractor={({production}) => production.id}
+      ListHeaderComponent={
+        watchlist.length > 0 ? (
+          <ListSummary
+            title={t('lists.watchlist.count', {count: watchlist.length})}>
+            <Button
+              icon="bag-suitcase-outline"
+              label={t('lists.watchlist.planTrip')}
+              onPress={() => navigation.navigate('TripPlanner')}
+            />
+          </ListSummary>
+        ) : null
+      }
+      ListEmptyComponent={
+        <BrowsePrompt
+          art="ticket"
+          ghost={t('lists.watchlist.emptyGhost')}
+          message={t('lists.watchlist.empty')}
+        />
+      }
+    />
+  );
+}
