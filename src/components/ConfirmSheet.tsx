@@ -6,7 +6,7 @@ import {Button} from './Button';
 import {ErrorText} from './ErrorText';
 import {Sheet} from './Sheet';
 
-interface ConfirmSheetProps {
+export interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;

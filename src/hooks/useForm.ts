@@ -84,6 +84,7 @@ export function useForm<Values extends FormikValues, Output>({
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    hasFieldErrors: formik.submitCount > 0 && !formik.isValid,
     submitError,
     getError,
     setValue,

@@ -1,5 +1,6 @@
 import type {Page} from '@bambalina/core/api/pagination';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -9,6 +10,8 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
+  /** For a search: shows the last key's items until the new key's arrive. */
+  keepsPreviousItems?: boolean;
 }
 
 function flattenPages<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
@@ -20,6 +23,7 @@ export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
   enabled,
+  keepsPreviousItems,
 }: PagedQueryOptions<Item>) {
   return useInfiniteQuery<
     Page<Item>,
@@ -34,6 +38,7 @@ export function usePagedQuery<Item>({
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     staleTime: 0,
   });
 }
