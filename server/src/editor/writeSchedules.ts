@@ -79,31 +79,21 @@ export function updateSchedule(
   return runTransaction(db, async tx => {
     const {production, schedule} = await lockSchedule(tx, scheduleId);
     const revision = getNextRevision(schedule, readRevision);
-    const {id, ...row} = {
-      ...schedule,
-      ...fields,
-      startsOn: effectiveFrom ?? fields.startsOn ?? schedule.startsOn,
-      revision,
-    };
-    assertValidDates(row, production);
-
-    async function storeSchedule(): Promise<ScheduleRecord> {
-      if (!effectiveFrom || effectiveFrom <= schedule.startsOn) {
-        return updateRow(tx, id, row);
-      }
-      const hasEnded =
-        schedule.endsOn !== null && schedule.endsOn < effectiveFrom;
-      const endsOn = hasEnded
-        ? schedule.endsOn
-        : addDaysToDate(effectiveFrom, -1);
-      await updateRow(tx, id, {endsOn, revision});
-      return insertRow(tx, row);
-    }
+    const {id, ...row} = {...schedule, ...fields, revision};
+    const isSplit = effectiveFrom !== undefined && effectiveFrom > row.startsOn;
+    const editedRow = isSplit ? {...row, startsOn: effectiveFrom} : row;
+    assertValidDates(editedRow, production);
 
     return trackRemovals(tx, production, options, async () => {
-      const storedSchedule = await storeSchedule();
+      if (isSplit) {
+        const endsOn = addDaysToDate(effectiveFrom, -1);
+        await updateRow(tx, id, {...row, slots: schedule.slots, endsOn});
+      }
+      const storedRow = await (isSplit
+        ? insertRow(tx, editedRow)
+        : updateRow(tx, id, editedRow));
       await syncKeepingCancelledDates(tx, production, clock.now());
-      return storedSchedule;
+      return storedRow;
     });
   });
 }
