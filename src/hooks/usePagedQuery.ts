@@ -4,14 +4,18 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type QueryPersister,
 } from '@tanstack/react-query';
+import {useServices} from './useServices';
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
-  /** For a search: shows the last key's items until the new key's arrive. */
+  /** Shows the last key's items until the new key's arrive. */
   keepsPreviousItems?: boolean;
+  /** Stores the first page on the phone, so that it reads offline. */
+  isStored?: boolean;
 }
 
 function flattenPages<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
@@ -24,7 +28,15 @@ export function usePagedQuery<Item>({
   fetchPage,
   enabled,
   keepsPreviousItems,
+  isStored,
 }: PagedQueryOptions<Item>) {
+  const {persisters} = useServices();
+  // The persister supports infinite queries, but its types lack the page parameter.
+  const persister = persisters.recent.persisterFn as QueryPersister<
+    Page<Item>,
+    QueryKey,
+    string | undefined
+  >;
   return useInfiniteQuery<
     Page<Item>,
     Error,
@@ -40,6 +52,7 @@ export function usePagedQuery<Item>({
     select: flattenPages,
     placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     staleTime: 0,
+    persister: isStored ? persister : undefined,
   });
 }
 

@@ -1,11 +1,11 @@
 import type {Profile} from '@bambalina/core/social/profile';
 import {skipToken, useQuery} from '@tanstack/react-query';
-import {viewerKeys} from '../services/queryKeys';
+import {socialKeys, viewerKeys} from '../services/queryKeys';
 import {useServices} from './useServices';
 import {useUserId} from './useSession';
 
 export function getProfileKey(viewerId: string | null, userId: string | null) {
-  return [...viewerKeys.social(viewerId), 'profile', userId] as const;
+  return [...socialKeys.people(viewerId), 'profile', userId] as const;
 }
 
 /** The user's own profile is stored on the phone. A null `userId` fetches nothing. */
@@ -20,5 +20,16 @@ export function useProfile(userId: string | null) {
         : () => api.call('getProfile', {params: {id: userId}}),
     persister:
       userId === viewerId ? persisters.permanent.persisterFn : undefined,
+  });
+}
+
+/** Fetches nothing for a guest. */
+export function useAgreement(userId: string) {
+  const {api} = useServices();
+  const viewerId = useUserId();
+  return useQuery({
+    queryKey: [...viewerKeys.social(viewerId), 'agreement', userId],
+    queryFn: () => api.call('getAgreement', {params: {id: userId}}),
+    enabled: viewerId !== null,
   });
 }

@@ -15,3 +15,7 @@ export class OfflineError extends Error {}
 
 /** The request failed or timed out, or the response did not come from our API. */
 export class UnreachableError extends Error {}
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof RefusalError && error.status === 404;
+}

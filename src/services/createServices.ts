@@ -10,6 +10,7 @@ import {createChunkedStorage} from './chunkedStorage';
 import {createDiaryCache} from './diaryCache';
 import {createQueryCache} from './queryCache';
 import {createSession} from './session';
+import {createToggleSender} from './toggleSender';
 import {createWriteQueue} from './writeQueue';
 
 export interface ServiceOptions {
@@ -58,6 +59,7 @@ export async function createServices({
     session,
     api,
     diaryCache,
+    toggleSender: createToggleSender(),
     writeQueue: createWriteQueue({api, stores, diaryCache, locale, clock}),
   };
 }

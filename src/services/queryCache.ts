@@ -1,6 +1,9 @@
 import {DAY_MS, HOUR_MS, SECOND_MS} from '@bambalina/core/time/durations';
-import {experimental_createQueryPersister as createQueryPersister} from '@tanstack/query-persist-client-core';
-import {QueryClient} from '@tanstack/react-query';
+import {
+  experimental_createQueryPersister as createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
+import {QueryClient, type InfiniteData} from '@tanstack/react-query';
 import type {Storage} from '../device/Device';
 import {viewerKeys} from './queryKeys';
 
@@ -8,6 +11,21 @@ const RECENT_QUERY_MAX_AGE_MS = 7 * DAY_MS;
 
 /** A new version discards stored reads, which may lack fields that the app needs. */
 const QUERY_CACHE_VERSION = '1';
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Keeps only the first page of a list, because every restored page is refetched. */
+function serializeQuery({state, ...query}: PersistedQuery): string {
+  const data = isPagedData(state.data)
+    ? {
+        pages: state.data.pages.slice(0, 1),
+        pageParams: state.data.pageParams.slice(0, 1),
+      }
+    : state.data;
+  return JSON.stringify({...query, state: {...state, data}});
+}
 
 function createPersister(storage: Storage, prefix: string, maxAge: number) {
   async function listEntries(): Promise<[string, string][]> {
@@ -22,6 +40,7 @@ function createPersister(storage: Storage, prefix: string, maxAge: number) {
     prefix,
     maxAge,
     buster: QUERY_CACHE_VERSION,
+    serialize: serializeQuery,
     refetchOnRestore: 'always',
     storage: {...storage, entries: listEntries},
   });

@@ -20,3 +20,16 @@ export const viewerKeys = {
   /** Prefix of profiles, reviews and feeds, which a diary write makes stale. */
   social: (userId: string | null) => ['viewer', userId, 'social'] as const,
 };
+
+/**
+ * The data under `entries` and `people` is one item or pages of items, so the
+ * result of a like or a follow can be written into all of it.
+ */
+export const socialKeys = {
+  entries: (viewerId: string | null) =>
+    [...viewerKeys.social(viewerId), 'entries'] as const,
+  people: (viewerId: string | null) =>
+    [...viewerKeys.social(viewerId), 'people'] as const,
+  peopleLists: (viewerId: string | null) =>
+    [...socialKeys.people(viewerId), 'lists'] as const,
+};

@@ -9,5 +9,6 @@ export const layout = StyleSheet.create({
   centered: {flexGrow: 1, justifyContent: 'center'},
   header: {paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm},
   card: {...glass, borderRadius: radii.card, padding: spacing.md},
+  listCard: {...glass, borderRadius: radii.card, padding: 12},
   gutter: {paddingHorizontal: sizes.gutter},
 });

@@ -1,3 +1,63 @@
-export function FriendsWhoSaw(_props: {productionId: string}) {
-  return null;
+import type {FriendScore} from '@bambalina/core/social/review';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Avatar} from '../../components/Avatar';
+import {ScoreBadge} from '../../components/ScoreBadge';
+import {SectionHeader} from '../../components/SectionHeader';
+import {Touchable} from '../../components/Touchable';
+import {useFriendScores} from '../../hooks/useEntries';
+import {useAppNavigation} from '../../navigation/routes';
+import {layout} from '../../styles/layout';
+import {glass, radii, sizes, spacing} from '../../styles/theme';
+
+/** Draws nothing until it knows of a friend who saw the production. */
+export function FriendsWhoSaw({productionId}: {productionId: string}) {
+  const {t} = useTranslation();
+  const {
+    data: friendScores,
+    hasNextPage,
+    fetchNextPage,
+  } = useFriendScores(productionId);
+  if (!friendScores?.length) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={t('friends.whoSaw')} />
+      <FlatList
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        data={friendScores}
+        renderItem={({item}) => <FriendPill {...item} />}
+        onEndReached={() =>
+          hasNextPage && fetchNextPage({cancelRefetch: false})
+        }
+        style={styles.rail}
+        contentContainerStyle={[layout.gutter, layout.row]}
+      />
+    </View>
+  );
 }
+
+function FriendPill({author, score}: FriendScore) {
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.push('User', {userId: author.id})}
+      style={[layout.row, styles.pill]}>
+      <Avatar user={author} size={34} />
+      <AppText variant="label" bold numberOfLines={1} style={styles.name}>
+        {author.displayName}
+      </AppText>
+      <ScoreBadge score={score} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+  rail: {marginHorizontal: -sizes.gutter},
+  pill: {...glass, gap: 0, padding: 6, borderRadius: radii.pill},
+  name: {maxWidth: 160, marginHorizontal: spacing.sm},
+});

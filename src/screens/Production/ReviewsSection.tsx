@@ -1,6 +1,113 @@
-export function ReviewsSection(_props: {
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {NoticeCard} from '../../components/NoticeCard';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {RetryNotice} from '../../components/RetryNotice';
+import {ReviewCard} from '../../components/review/ReviewCard';
+import {SectionHeader} from '../../components/SectionHeader';
+import {SwitchRow} from '../../components/SwitchRow';
+import {useDiaryItem} from '../../hooks/useDiary';
+import {useReviews} from '../../hooks/useEntries';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useCurrentUser, useRunSignedIn} from '../../hooks/useSession';
+import {
+  toDisplayedEntry,
+  type DisplayedEntry,
+} from '../../services/displayedEntry';
+import {spacing} from '../../styles/theme';
+
+const EXCERPT_LENGTH = 400;
+
+interface ReviewsSectionProps {
   productionId: string;
   reviewCount: number | undefined;
-}) {
-  return null;
 }
+
+export function ReviewsSection({
+  productionId,
+  reviewCount,
+}: ReviewsSectionProps) {
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatter();
+  const runSignedIn = useRunSignedIn();
+  const [friendsFirst, setFriendsFirst] = useState(false);
+  const query = useReviews(productionId, friendsFirst);
+  const {ownReview, otherReviews} = useOwnReviewOverlay(
+    productionId,
+    query.data,
+  );
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={t('reviews.title')}
+        action={
+          <>
+            <AppText color="muted" style={styles.count}>
+              {reviewCount ? formatNumber(reviewCount) : ''}
+            </AppText>
+            <SwitchRow
+              label={t('reviews.friendsFirst')}
+              value={friendsFirst}
+              onChange={value => runSignedIn(() => setFriendsFirst(value))}
+            />
+          </>
+        }
+      />
+      {ownReview && (
+        <ReviewCard entry={ownReview} excerptLength={EXCERPT_LENGTH} />
+      )}
+      <QueryBoundary query={query} skeleton="card" isInline>
+        {() =>
+          otherReviews.length === 0 && !ownReview ? (
+            <NoticeCard message={t('reviews.empty')} />
+          ) : (
+            otherReviews.map(review => (
+              <ReviewCard
+                key={review.id}
+                entry={review}
+                excerptLength={EXCERPT_LENGTH}
+              />
+            ))
+          )
+        }
+      </QueryBoundary>
+      {query.isFetchNextPageError && !query.isFetching ? (
+        <RetryNotice error={query.error} onRetry={query.fetchNextPage} />
+      ) : (
+        query.hasNextPage && (
+          <Button
+            label={t('reviews.loadMore')}
+            isBusy={query.isFetchingNextPage}
+            onPress={() => query.fetchNextPage()}
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+/** Takes the user's own review from the diary, so that queued writes show at once. */
+function useOwnReviewOverlay(
+  productionId: string,
+  reviews: DisplayedEntry[] = [],
+) {
+  const user = useCurrentUser();
+  const diaryItem = useDiaryItem(productionId);
+  const ownEntry = user && diaryItem && toDisplayedEntry(diaryItem, user);
+  const listedOwnReview = reviews.find(({author}) => author.id === user?.id);
+  const otherReviews = reviews.filter(review => review !== listedOwnReview);
+  if (!ownEntry?.reviewText) {
+    return {ownReview: null, otherReviews};
+  }
+  // The list is fetched on every visit, so it knows best what others have done.
+  const {likeCount, hidden} = listedOwnReview ?? ownEntry;
+  return {ownReview: {...ownEntry, likeCount, hidden}, otherReviews};
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+  count: {flexGrow: 1},
+});

@@ -1,0 +1,69 @@
+import type {Card} from '@bambalina/core/catalogue/production';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Poster} from '../../components/poster/Poster';
+import {Touchable} from '../../components/Touchable';
+import {useLayout} from '../../hooks/useLayout';
+import {useAppNavigation} from '../../navigation/routes';
+import {sizes, spacing} from '../../styles/theme';
+
+const NUMERAL_INSET = 28;
+
+export function TopFiveRail({productions}: {productions: Card[]}) {
+  const navigation = useAppNavigation();
+  const posterWidth = useLayout().isTablet ? 150 : 88;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.rail}
+      contentContainerStyle={styles.content}>
+      {productions.map((production, index) => (
+        <Touchable
+          key={production.id}
+          aria-label={`${index + 1}. ${production.title}, ${production.versionLabel}`}
+          onPress={() =>
+            navigation.push('Production', {productionId: production.id})
+          }
+          style={[styles.item, {width: posterWidth + NUMERAL_INSET}]}>
+          <View style={styles.poster}>
+            <Poster production={production} width={posterWidth} />
+            <AppText
+              variant="title"
+              allowFontScaling={false}
+              style={styles.numeral}>
+              {index + 1}
+            </AppText>
+          </View>
+          <AppText variant="label" bold numberOfLines={2}>
+            {production.title}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {production.versionLabel}
+          </AppText>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: {marginHorizontal: -sizes.gutter},
+  content: {
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingRight: sizes.gutter,
+  },
+  item: {paddingLeft: NUMERAL_INSET},
+  poster: {marginBottom: spacing.sm},
+  numeral: {
+    position: 'absolute',
+    left: -NUMERAL_INSET - spacing.xs,
+    bottom: -10,
+    width: 46,
+    textAlign: 'center',
+    fontSize: 60,
+    lineHeight: 68,
+  },
+});
