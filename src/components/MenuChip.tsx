@@ -8,10 +8,16 @@ interface MenuChipProps<Value> extends Omit<
   'onClose'
 > {
   icon?: IconName;
+  /** Shown on the chip in place of the selected option's label. */
+  shortLabel?: string;
 }
 
 /** A chip that shows a choice and opens its options. The first option is the default. */
-export function MenuChip<Value>({icon, ...sheetProps}: MenuChipProps<Value>) {
+export function MenuChip<Value>({
+  icon,
+  shortLabel,
+  ...sheetProps
+}: MenuChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const {title, options, value} = sheetProps;
   const selectedIndex = options.findIndex(option => option.value === value);
@@ -21,7 +27,7 @@ export function MenuChip<Value>({icon, ...sheetProps}: MenuChipProps<Value>) {
       <Chip
         kind="menu"
         icon={icon}
-        label={label}
+        label={shortLabel ?? label}
         aria-label={`${title}: ${label}`}
         isSelected={selectedIndex > 0}
         onPress={() => setIsOpen(true)}

@@ -1,28 +1,16 @@
-import {MARKETS} from '@bambalina/core/catalogue/markets';
 import {
   hasDetail,
-  type Card,
   type ProductionDetail,
 } from '@bambalina/core/catalogue/production';
-import {useQuery, type QueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
+import {findCachedCard} from '../services/cachedCards';
 import {catalogueKeys} from '../services/queryKeys';
 import {useDiaryItem} from './useDiary';
 import {useServices} from './useServices';
 
-function findListedCard(
-  queryClient: QueryClient,
-  productionId: string,
-): Card | undefined {
-  return MARKETS.flatMap(
-    market =>
-      queryClient.getQueryData<{items: Card[]}>(catalogueKeys.listing(market))
-        ?.items ?? [],
-  ).find(({id}) => id === productionId);
-}
-
 /**
  * `data` is the best that the phone holds: the detail, or else a card from the
- * diary or a listing, so a screen can draw at once and work offline.
+ * diary or another query, so a screen can draw at once and work offline.
  */
 export function useProduction(productionId: string) {
   const {api, persisters, queryClient} = useServices();
@@ -33,14 +21,42 @@ export function useProduction(productionId: string) {
     persister: persisters.recent.persisterFn,
     staleTime: 0,
   });
-  const data =
-    query.data ??
-    diaryItem?.production ??
-    findListedCard(queryClient, productionId);
+  const cached = query.data
+    ? undefined
+    : findCachedCard(queryClient, productionId);
+  const data = query.data ?? diaryItem?.production ?? cached?.card;
+  const detail = data && hasDetail(data) ? data : undefined;
   return {
     data,
-    detail: data && hasDetail(data) ? data : undefined,
+    detail,
+    upcoming: detail
+      ? {startTimes: detail.upcomingStartTimes, utcOffsets: detail.utcOffsets}
+      : cached?.upcoming,
     error: query.error,
     refetch: query.refetch,
   };
+}
+
+export type ProductionQuery = ReturnType<typeof useProduction>;
+
+export function useMonthStartTimes(productionId: string, month: string) {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: catalogueKeys.performances(productionId, month),
+    queryFn: () =>
+      api.call('listMonthPerformances', {
+        params: {id: productionId},
+        query: {month},
+      }),
+    select: ({items}) => items.map(({startsAt}) => startsAt),
+  });
+}
+
+export function useOtherVersions(productionId: string) {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: catalogueKeys.versions(productionId),
+    queryFn: () => api.call('listOtherVersions', {params: {id: productionId}}),
+    select: ({items}) => items,
+  });
 }

@@ -15,6 +15,8 @@ const DATE_STYLES = {
   medium: {day: 'numeric', month: 'short', year: 'numeric'},
   /** Sat 30 Jan */
   weekdayDayMonth: {weekday: 'short', day: 'numeric', month: 'short'},
+  /** Saturday 30 January */
+  fullWithoutYear: {weekday: 'long', day: 'numeric', month: 'long'},
   /** Saturday 30 */
   weekdayDay: {weekday: 'long', day: 'numeric'},
   dayMonth: {day: 'numeric', month: 'short'},

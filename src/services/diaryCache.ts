@@ -1,4 +1,3 @@
-import {MAX_BULK_PAGE_SIZE, type Page} from '@bambalina/core/api/pagination';
 import {
   cardSchema,
   type Card,
@@ -11,6 +10,7 @@ import type {
 } from '@bambalina/core/diary/entry';
 import {queryOptions} from '@tanstack/react-query';
 import type {ApiClient} from './apiClient';
+import {fetchAllPages} from './fetchAllPages';
 import type {QueryCache} from './queryCache';
 import {catalogueKeys, viewerKeys} from './queryKeys';
 import type {Session} from './session';
@@ -19,19 +19,6 @@ import type {Session} from './session';
 export interface ServerDiary {
   entries: OwnEntry[];
   watchlist: WatchlistItem[];
-}
-
-async function fetchAllPages<Item>(
-  fetchPage: (query: {cursor?: string; limit: number}) => Promise<Page<Item>>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage({cursor, limit: MAX_BULK_PAGE_SIZE});
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
 }
 
 function applyWriteResult(
@@ -66,7 +53,7 @@ export function createDiaryCache(
       fetchAllPages(query => api.call('listOwnEntries', {query, token})),
       fetchAllPages(query => api.call('listWatchlist', {query, token})),
     ]);
-    return {entries, watchlist};
+    return {entries: entries.items, watchlist: watchlist.items};
   }
 
   function getQueryOptions(userId: string | null) {

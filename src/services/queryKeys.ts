@@ -7,6 +7,11 @@ export const catalogueKeys = {
   production: (productionId: string) =>
     ['catalogue', 'production', productionId] as const,
   venue: (venueId: string) => ['catalogue', 'venue', venueId] as const,
+  performances: (productionId: string, month: string) =>
+    ['catalogue', 'performances', productionId, month] as const,
+  versions: (productionId: string) =>
+    ['catalogue', 'versions', productionId] as const,
+  search: (query: string) => ['catalogue', 'search', query] as const,
 };
 
 /**

@@ -29,3 +29,16 @@ export function listAreas(cards: Card[]): string[] {
     .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
     .map(([, area]) => area);
 }
+
+/** Returns the titles that need their version label to be told apart. */
+export function findRepeatedTitles(cards: Card[]): Set<string> {
+  const seenTitles = new Set<string>();
+  const repeatedTitles = new Set<string>();
+  for (const {title} of cards) {
+    if (seenTitles.has(title)) {
+      repeatedTitles.add(title);
+    }
+    seenTitles.add(title);
+  }
+  return repeatedTitles;
+}

@@ -18,3 +18,14 @@ export const MARKET_TIMEZONES: Record<Market, string> = {
   BWY: 'America/New_York',
   WE: 'Europe/London',
 };
+
+const BUENOS_AIRES_COUNTRIES = ['AR', 'BO', 'BR', 'CL', 'CO', 'PE', 'PY', 'UY'];
+const BROADWAY_COUNTRIES = ['CA', 'MX', 'PR', 'US'];
+
+/** Returns the market nearest to the ISO 3166 `countryCode`. */
+export function guessMarket(countryCode: string): Market {
+  if (BUENOS_AIRES_COUNTRIES.includes(countryCode)) {
+    return 'BUE';
+  }
+  return BROADWAY_COUNTRIES.includes(countryCode) ? 'BWY' : 'WE';
+}

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {utcOffsetsSchema} from '../time/marketTime';
 import {listingCardSchema} from './listing';
-import {venueSummarySchema} from './production';
+import {MARKET_NAMES} from './markets';
+import {venueSummarySchema, type VenueSummary} from './production';
 
 export const venueDetailSchema = venueSummarySchema.extend({
   address: z.string().nullable(),
@@ -14,3 +15,8 @@ export const venueDetailSchema = venueSummarySchema.extend({
 });
 
 export type VenueDetail = z.output<typeof venueDetailSchema>;
+
+/** Returns "Soho · West End", or only the market for a venue with no area. */
+export function describeVenueLocation({area, market}: VenueSummary): string {
+  return [area, MARKET_NAMES[market]].filter(Boolean).join(' · ');
+}

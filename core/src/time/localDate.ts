@@ -4,6 +4,8 @@ import {formatISO} from 'date-fns/formatISO';
 import {getISODay} from 'date-fns/getISODay';
 import {parseISO} from 'date-fns/parseISO';
 
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 /** Returns the `YYYY-MM-DD` date of `date` in the runtime's own time zone. */
 export function formatLocalDate(date: Date | number): string {
   return formatISO(date, {representation: 'date'});
