@@ -1,5 +1,6 @@
 import type {Routes} from '@bambalina/core/api/routes';
 import {createAccountHandlers} from './accounts/handlers';
+import {createPasskeyHandlers} from './accounts/passkeys/handlers';
 import {createCatalogueHandlers} from './catalogue/handlers';
 import type {ServerContext} from './context';
 import {createDiaryHandlers} from './diary/handlers';
@@ -19,6 +20,7 @@ export function createHandlers(context: ServerContext): Handlers<Routes> {
     ...createHealthHandlers(context),
     ...createCatalogueHandlers(context),
     ...createAccountHandlers(context),
+    ...createPasskeyHandlers(context),
     ...createDiaryHandlers(context),
     ...createSocialHandlers(context),
     ...createNotificationHandlers(context),

@@ -36,6 +36,23 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   CONTACT_EMAIL: z.email().optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: commaSeparatedSchema
+    .pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(
+            /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+            'must list SHA-256 fingerprints, each as 32 hex pairs joined by colons',
+          ),
+      ),
+    )
+    .optional(),
 });
 
 export type Settings = z.output<typeof serverSettingsSchema>;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {LANGUAGES} from '../text/language';
 import {withMessage} from '../validation/issueMessage';
 import {createTextSchema} from '../validation/text';
 
@@ -47,4 +48,13 @@ export const profileFieldsSchema = z.object({
   handle: handleSchema,
 });
 
+export const userChangesSchema = profileFieldsSchema
+  .extend({
+    language: z.enum(LANGUAGES),
+    notifyOnFollow: z.boolean(),
+    notifyOnLike: z.boolean(),
+  })
+  .partial();
+
+export type UserChanges = z.output<typeof userChangesSchema>;
 export type ProfileFields = z.output<typeof profileFieldsSchema>;

@@ -1,9 +1,14 @@
 import {z} from 'zod';
 import {emptyResponseSchema, type RouteTable} from '../api/route';
-import {emailCodeSchema, emailSchema, profileFieldsSchema} from './fields';
+import {
+  emailCodeSchema,
+  emailSchema,
+  profileFieldsSchema,
+  userChangesSchema,
+} from './fields';
 import {currentUserSchema} from './user';
 
-const signInResultSchema = z.object({
+export const signInResultSchema = z.object({
   token: z.string(),
   user: currentUserSchema.nullable().describe('Null until POST /me'),
 });
@@ -34,6 +39,13 @@ export const accountRoutes = {
     summary: 'Ends the current session',
     response: emptyResponseSchema,
   },
+  signOutEverywhere: {
+    method: 'POST',
+    path: '/auth/sign-out-everywhere',
+    access: 'session',
+    summary: 'Ends every session of the account, the current one too',
+    response: emptyResponseSchema,
+  },
   createProfile: {
     method: 'POST',
     path: '/me',
@@ -48,5 +60,27 @@ export const accountRoutes = {
     access: 'user',
     summary: 'Returns the signed-in user',
     response: currentUserSchema,
+  },
+  updateCurrentUser: {
+    method: 'PATCH',
+    path: '/me',
+    access: 'user',
+    summary: 'Changes the profile and preference fields that it is sent',
+    body: userChangesSchema,
+    response: currentUserSchema,
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    access: 'session',
+    summary: 'Deletes the account and everything stored about it',
+    response: emptyResponseSchema,
+  },
+  exportPersonalData: {
+    method: 'GET',
+    path: '/me/data',
+    access: 'user',
+    summary: 'Returns everything stored about the signed-in user',
+    response: z.looseObject({version: z.number(), exportedAt: z.string()}),
   },
 } as const satisfies RouteTable;

@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {passkeyRoutes} from '../accounts/passkeyRoutes';
 import {accountRoutes} from '../accounts/routes';
 import {catalogueRoutes} from '../catalogue/routes';
 import {diaryRoutes} from '../diary/routes';
@@ -16,6 +17,7 @@ export const routes = {
   ...healthRoutes,
   ...catalogueRoutes,
   ...accountRoutes,
+  ...passkeyRoutes,
   ...diaryRoutes,
   ...socialRoutes,
   ...notificationRoutes,

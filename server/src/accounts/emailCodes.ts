@@ -4,6 +4,7 @@ import {MINUTE_MS} from '@bambalina/core/time/durations';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 import {randomInt, timingSafeEqual} from 'node:crypto';
 import type {ServerContext} from '../context';
+import type {Database} from '../database/connection';
 import {runTransaction} from '../database/transaction';
 import {computeHmac} from '../hmac';
 import {
@@ -12,6 +13,7 @@ import {
   refundQuota,
   type QuotaKey,
 } from '../quotas/quotas';
+import type {Settings} from '../settings';
 import {accountErrors} from './errors';
 import {buildSignInCodeMail} from './mails';
 import {emailCodes} from './tables';
@@ -24,6 +26,10 @@ function generateCode(): string {
     EMAIL_CODE_LENGTH,
     '0',
   );
+}
+
+function computeAddressHmac(settings: Settings, email: string): string {
+  return computeHmac(settings, 'address', email);
 }
 
 /** Never reads `accounts`, so known and unknown addresses behave alike. */
@@ -55,8 +61,18 @@ export async function sendEmailCode(
   };
   await db
     .insert(emailCodes)
-    .values({addressHmac: computeHmac(settings, 'address', email), ...values})
+    .values({addressHmac: computeAddressHmac(settings, email), ...values})
     .onConflictDoUpdate({target: emailCodes.addressHmac, set: values});
+}
+
+export async function deleteEmailCode(
+  {settings}: ServerContext,
+  tx: Database,
+  email: string,
+): Promise<void> {
+  await tx
+    .delete(emailCodes)
+    .where(eq(emailCodes.addressHmac, computeAddressHmac(settings, email)));
 }
 
 /** Uses up the address's code, or throws after counting the wrong attempt. */
@@ -67,10 +83,6 @@ export async function consumeEmailCode(
 ): Promise<void> {
   const {db, settings, clock} = context;
   const quotaKey: QuotaKey = {name: 'wrongCodesPerAddress', subject: email};
-  const matchesAddress = eq(
-    emailCodes.addressHmac,
-    computeHmac(settings, 'address', email),
-  );
   const codeHmac = Buffer.from(computeHmac(settings, 'code', email, code));
 
   const isCorrect = await runTransaction(db, async tx => {
@@ -80,7 +92,7 @@ export async function consumeEmailCode(
       .set({attemptCount: sql`${emailCodes.attemptCount} + 1`})
       .where(
         and(
-          matchesAddress,
+          eq(emailCodes.addressHmac, computeAddressHmac(settings, email)),
           gt(emailCodes.expiresAt, new Date(clock.now())),
           lt(emailCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
         ),
@@ -93,7 +105,7 @@ export async function consumeEmailCode(
       await consumeQuota(context, tx, quotaKey);
       return false;
     }
-    await tx.delete(emailCodes).where(matchesAddress);
+    await deleteEmailCode(context, tx, email);
     return true;
   });
   // Thrown outside the transaction, which must commit the counted attempt.

@@ -2,10 +2,12 @@ import type {accountRoutes} from '@bambalina/core/accounts/routes';
 import type {ServerContext} from '../context';
 import {getClientIp} from '../http/accessControl';
 import type {Handlers} from '../http/handler';
+import {deleteAccount} from './deleteAccount';
 import {sendEmailCode} from './emailCodes';
-import {endSession} from './sessions';
+import {exportPersonalData} from './personalData';
+import {endAllSessions, endSession} from './sessions';
 import {signInWithEmailCode} from './signIn';
-import {createProfile, getCurrentUser} from './users';
+import {createProfile, getCurrentUser, updateUser} from './users';
 
 export function createAccountHandlers(
   context: ServerContext,
@@ -26,8 +28,19 @@ export function createAccountHandlers(
       await endSession(db, session.tokenHash);
       return {};
     },
+    async signOutEverywhere({session}) {
+      await endAllSessions(db, session.accountId);
+      return {};
+    },
     createProfile: ({session, body, language}) =>
       createProfile(context, session.accountId, body, language),
     getCurrentUser: ({session}) => getCurrentUser(db, session.accountId),
+    updateCurrentUser: ({session, user, body}) =>
+      updateUser(db, {accountId: session.accountId, userId: user.id}, body),
+    async deleteAccount({session}) {
+      await deleteAccount(context, session.accountId);
+      return {};
+    },
+    exportPersonalData: ({user}) => exportPersonalData(context, user.id),
   };
 }

@@ -17,3 +17,14 @@ export function buildSignInCodeMail(
     },
   };
 }
+
+export const PASSKEY_ADDED_MAIL: LocalizedMail = {
+  en: {
+    subject: 'A passkey was added to your Bambalina account',
+    text: 'A new passkey can now sign in to your Bambalina account.\n\nIf you didn’t add it, open Settings in the app, remove it under Passkeys, and then choose Sign out everywhere.\n',
+  },
+  es: {
+    subject: 'Se agregó una llave de acceso a tu cuenta de Bambalina',
+    text: 'Ahora se puede entrar a tu cuenta de Bambalina con una llave de acceso nueva.\n\nSi no la agregaste vos, abrí Ajustes en la app, quitala en Llaves de acceso y después elegí Cerrar todas las sesiones.\n',
+  },
+};

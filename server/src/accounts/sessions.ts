@@ -86,3 +86,10 @@ export async function endSession(
 ): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
+
+export async function endAllSessions(
+  db: Database,
+  accountId: string,
+): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.accountId, accountId));
+}

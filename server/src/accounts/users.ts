@@ -1,12 +1,13 @@
-import type {ProfileFields} from '@bambalina/core/accounts/fields';
+import type {ProfileFields, UserChanges} from '@bambalina/core/accounts/fields';
 import type {CurrentUser} from '@bambalina/core/accounts/user';
 import {foldText} from '@bambalina/core/text/foldText';
 import type {Language} from '@bambalina/core/text/language';
 import {eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../context';
-import type {Database} from '../database/connection';
+import type {Database, PooledDatabase} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';
 import {definePreparedQuery} from '../database/preparedQuery';
+import {runTransaction} from '../database/transaction';
 import {commonErrors} from '../http/errors';
 import {accountErrors} from './errors';
 import {publicUserJson} from './publicUser';
@@ -47,19 +48,22 @@ export async function getCurrentUser(
   return user;
 }
 
+function foldUserName({displayName, handle}: ProfileFields): string {
+  return foldText(`${displayName} ${handle}`);
+}
+
 export async function createProfile(
   {db, clock}: ServerContext,
   accountId: string,
-  {displayName, handle}: ProfileFields,
+  fields: ProfileFields,
   language: Language,
 ): Promise<CurrentUser> {
   await db
     .insert(users)
     .values({
       accountId,
-      handle,
-      displayName,
-      foldedName: foldText(`${displayName} ${handle}`),
+      ...fields,
+      foldedName: foldUserName(fields),
       language,
       createdAt: new Date(clock.now()),
     })
@@ -67,9 +71,29 @@ export async function createProfile(
       mapConstraintErrors({
         users_handle_unique: accountErrors.handleTaken,
         users_account_id_unique: accountErrors.profileExists,
+        users_account_id_accounts_id_fk: commonErrors.unauthorized,
       }),
     );
   return getCurrentUser(db, accountId);
+}
+
+export function updateUser(
+  db: PooledDatabase,
+  {accountId, userId}: {accountId: string; userId: string},
+  changes: UserChanges,
+): Promise<CurrentUser> {
+  return runTransaction(db, async tx => {
+    await lockUsers(tx, userId);
+    const user = {...(await getCurrentUser(tx, accountId)), ...changes};
+    await tx
+      .update(users)
+      .set({...changes, foldedName: foldUserName(user)})
+      .where(eq(users.id, userId))
+      .catch(
+        mapConstraintErrors({users_handle_unique: accountErrors.handleTaken}),
+      );
+    return user;
+  });
 }
 
 const lockUsersQuery = definePreparedQuery(db =>

@@ -47,8 +47,12 @@ export async function registerAccessControl(
 ): Promise<void> {
   const {limits} = context;
   // Lets a public route count a request against its account without a query.
-  // It never grants access.
-  const accountIdsByTokenHash = new LruMap<string>(TRACKED_CALLER_COUNT);
+  // It never grants access, and entries expire so that a revoked token cannot
+  // keep using up the account's rate.
+  const accountIdsByTokenHash = new LruMap<string>(
+    TRACKED_CALLER_COUNT,
+    MINUTE_MS,
+  );
 
   await app.register(rateLimit, {global: false, cache: TRACKED_CALLER_COUNT});
   const countRequest = app.createRateLimit({

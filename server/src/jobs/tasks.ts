@@ -1,5 +1,6 @@
 import type {TaskList} from 'graphile-worker';
 import {deleteExpiredRecords} from '../accounts/expiredRecords';
+import {sendPasskeyMail} from '../accounts/passkeys/passkeyMail';
 import {refreshCatalogue} from '../catalogue/refreshCatalogue';
 import type {ServerContext} from '../context';
 import {deleteAbandonedImages} from '../images/unusedImages';
@@ -10,6 +11,7 @@ export function createTaskList(context: ServerContext) {
     refreshCatalogue: () => refreshCatalogue(context),
     deleteExpiredRecords: () => deleteExpiredRecords(context),
     deleteAbandonedImages: () => deleteAbandonedImages(context),
+    sendPasskeyMail: (payload: unknown) => sendPasskeyMail(context, payload),
     sendPush: (payload: unknown) => sendPush(context, payload),
   } satisfies TaskList;
 }
