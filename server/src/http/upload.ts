@@ -33,23 +33,27 @@ export async function readUploadedFile(
   if (!request.isMultipart()) {
     throw commonErrors.unsupportedMediaType();
   }
-  const file = await readFirstFile(request).catch((error: unknown) => {
-    throw error instanceof
-      request.server.multipartErrors.RequestFileTooLargeError
-      ? uploadErrors.fileTooLarge()
-      : commonErrors.malformedRequest();
+  const file = await readFirstFile(request).catch(() => {
+    throw commonErrors.malformedRequest();
   });
   if (!file) {
     throw uploadErrors.fileMissing();
   }
+  if (file.isTruncated) {
+    throw uploadErrors.fileTooLarge();
+  }
   return file;
 }
 
-async function readFirstFile(
-  request: FastifyRequest,
-): Promise<UploadedFile | undefined> {
+async function readFirstFile(request: FastifyRequest) {
   const part = await request.file({
     limits: {fileSize: MAX_UPLOAD_BYTES, files: 1, parts: 10},
+    // The library's own error misses a file that is only just over the limit.
+    throwFileSizeLimit: false,
   });
-  return part && {name: part.filename, bytes: await part.toBuffer()};
+  if (!part) {
+    return undefined;
+  }
+  const bytes = await part.toBuffer();
+  return {name: part.filename, bytes, isTruncated: part.file.truncated};
 }

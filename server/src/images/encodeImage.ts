@@ -24,8 +24,8 @@ const MAX_DIMENSIONS = {
     full: {width: 1200, height: 1800},
   },
   avatar: {
-    list: {width: 192, height: 192},
-    full: {width: 640, height: 640},
+    list: {width: 320, height: 320},
+    full: {width: 800, height: 800},
   },
 } satisfies Record<string, Record<ImageSize, Dimensions>>;
 
