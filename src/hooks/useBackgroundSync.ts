@@ -1,27 +1,17 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useDevice} from '../device/DeviceContext';
-import {viewerKeys} from '../services/queryKeys';
-import {useQuery} from '@tanstack/react-query';
+import {useCurrentUserSync} from './useAccount';
 import {useServices} from './useServices';
 import {useUserId} from './useSession';
 
 /** Sends queued writes and refreshes reads at launch, sign-in, reconnect and foreground. */
 export function useBackgroundSync(): void {
-  const {api, session, writeQueue, queryClient, persisters} = useServices();
+  const {writeQueue, queryClient, persisters} = useServices();
   const {connectivity} = useDevice();
   const userId = useUserId();
 
-  // Picks up a role or profile that changed elsewhere.
-  useQuery({
-    queryKey: [...viewerKeys.root(userId), 'currentUser'],
-    enabled: userId !== null,
-    async queryFn() {
-      const user = await api.call('getCurrentUser', {});
-      await session.updateUser(user);
-      return user;
-    },
-  });
+  useCurrentUserSync();
 
   useEffect(() => {
     void writeQueue.flush();

@@ -61,13 +61,17 @@ export function createSession(
       await removeUserData(stores, userId);
     },
 
-    setActionAfterSignIn(action: (() => void) | null): void {
+    setActionAfterSignIn(action: () => void): void {
       actionAfterSignIn = action;
     },
 
-    runActionAfterSignIn(): void {
-      actionAfterSignIn?.();
+    /** Runs the guest's action if they have signed in, and drops it otherwise. */
+    settleActionAfterSignIn(): void {
+      const action = actionAfterSignIn;
       actionAfterSignIn = null;
+      if (stores.session.getState().user) {
+        action?.();
+      }
     },
   };
 }

@@ -21,6 +21,9 @@ export const signIn = defineStrings({
     displayName: 'Display name',
     handle: 'Handle',
     handleHint: '3 to 20 characters: a–z, 0–9 or _',
+    or: 'or',
+    consent:
+      'By continuing you accept the community rules and the privacy policy.',
     sessionExpired: 'Your session has ended. Sign in again to continue.',
   },
   es: {
@@ -43,6 +46,9 @@ export const signIn = defineStrings({
     displayName: 'Nombre',
     handle: 'Usuario',
     handleHint: 'De 3 a 20 caracteres: a–z, 0–9 o _',
+    or: 'o',
+    consent:
+      'Al continuar aceptás las normas de la comunidad y la política de privacidad.',
     sessionExpired: 'Tu sesión terminó. Volvé a iniciar sesión para continuar.',
   },
 });

@@ -6,8 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ErrorText} from '../../components/ErrorText';
+import {useEmailSignIn} from '../../hooks/useEmailSignIn';
 import {useForm} from '../../hooks/useForm';
-import {useServices} from '../../hooks/useServices';
 import {CodeInput} from './CodeInput';
 import {ResendCode} from './ResendCode';
 import {StepHeading} from './StepHeading';
@@ -20,12 +20,11 @@ interface CodeStepProps {
 
 export function CodeStep({email, onVerified, onChangeEmail}: CodeStepProps) {
   const {t} = useTranslation();
-  const {api} = useServices();
+  const {verifyCode} = useEmailSignIn();
   const form = useForm({
     schema: accountRoutes.verifyEmailCode.body,
     initialValues: {email, code: ''},
-    onSubmit: async body =>
-      onVerified(await api.call('verifyEmailCode', {body})),
+    onSubmit: async body => onVerified(await verifyCode(body)),
   });
   return (
     <>

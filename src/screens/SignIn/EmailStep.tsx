@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ErrorText} from '../../components/ErrorText';
 import {TextField} from '../../components/TextField';
+import {useEmailSignIn} from '../../hooks/useEmailSignIn';
 import {useForm} from '../../hooks/useForm';
-import {useServices} from '../../hooks/useServices';
 import {StepHeading} from './StepHeading';
 
 interface EmailStepProps {
@@ -14,13 +14,13 @@ interface EmailStepProps {
 
 export function EmailStep({initialEmail, onCodeSent}: EmailStepProps) {
   const {t} = useTranslation();
-  const {api} = useServices();
+  const {sendCode} = useEmailSignIn();
   const form = useForm({
     schema: accountRoutes.sendEmailCode.body,
     initialValues: {email: initialEmail},
-    async onSubmit(body) {
-      await api.call('sendEmailCode', {body});
-      onCodeSent(body.email);
+    async onSubmit({email}) {
+      await sendCode(email);
+      onCodeSent(email);
     },
   });
   return (

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ErrorText} from '../../components/ErrorText';
 import {ProfileFormFields} from '../../components/ProfileFormFields';
+import {useEmailSignIn} from '../../hooks/useEmailSignIn';
 import {useForm} from '../../hooks/useForm';
-import {useServices} from '../../hooks/useServices';
+import {PolicyLinks} from './PolicyLinks';
 import {StepHeading} from './StepHeading';
 
 interface ProfileStepProps {
@@ -15,13 +16,12 @@ interface ProfileStepProps {
 
 export function ProfileStep({token, onCreated}: ProfileStepProps) {
   const {t} = useTranslation();
-  const {api} = useServices();
+  const {createProfile} = useEmailSignIn();
   const form = useForm({
     schema: profileFieldsSchema,
     initialValues: {displayName: '', handle: ''},
     fieldsByErrorCode: {handle_taken: 'handle'},
-    onSubmit: async body =>
-      onCreated(await api.call('createProfile', {body, token})),
+    onSubmit: async fields => onCreated(await createProfile(token, fields)),
   });
   return (
     <>
@@ -36,6 +36,7 @@ export function ProfileStep({token, onCreated}: ProfileStepProps) {
         isBusy={form.isSubmitting}
         onPress={form.submit}
       />
+      <PolicyLinks />
     </>
   );
 }

@@ -4,20 +4,20 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {useEmailSignIn} from '../../hooks/useEmailSignIn';
 import {useNow} from '../../hooks/useNow';
-import {useServices} from '../../hooks/useServices';
 import {useToast} from '../../hooks/useToast';
 
 const RESEND_DELAY_SECONDS = 30;
 
 export function ResendCode({email}: {email: string}) {
   const {t} = useTranslation();
-  const {api} = useServices();
+  const {sendCode} = useEmailSignIn();
   const {showError} = useToast();
   const now = useNow(SECOND_MS);
   const [sentAt, setSentAt] = useState(now);
   const resend = useMutation({
-    mutationFn: () => api.call('sendEmailCode', {body: {email}}),
+    mutationFn: () => sendCode(email),
     onSuccess: () => setSentAt(now),
     onError: showError,
   });

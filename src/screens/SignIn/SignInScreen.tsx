@@ -7,37 +7,54 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {StackHeader} from '../../components/StackHeader';
 import {Wordmark} from '../../components/Wordmark';
+import {useDevice} from '../../device/DeviceContext';
 import {useServices} from '../../hooks/useServices';
 import type {ScreenProps} from '../../navigation/routes';
 import {washes} from '../../styles/theme';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
+import {PasskeyOfferStep} from './PasskeyOfferStep';
+import {PasskeySignIn} from './PasskeySignIn';
 import {ProfileStep} from './ProfileStep';
 
 type Step =
   | {name: 'email'; email: string}
   | {name: 'code'; email: string}
-  | {name: 'profile'; token: string};
+  | {name: 'profile'; token: string}
+  | {name: 'passkeyOffer'};
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const {session} = useServices();
+  const {passkeys} = useDevice();
   const [step, setStep] = useState<Step>({name: 'email', email: ''});
 
-  // Leaving without signing in abandons the guest's action.
-  useEffect(() => () => session.setActionAfterSignIn(null), [session]);
+  // Covers leaving by Back, as a guest or from the passkey offer.
+  useEffect(() => () => session.settleActionAfterSignIn(), [session]);
 
-  async function finishSignIn(token: string, user: CurrentUser) {
-    await session.start(token, user);
-    navigation.goBack();
-    session.runActionAfterSignIn();
+  function closeScreen() {
+    // A slow request can finish after the user has already left.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+      session.settleActionAfterSignIn();
+    }
   }
 
   async function continueSignIn({token, user}: SignInResult) {
     if (user) {
-      await finishSignIn(token, user);
+      await session.start(token, user);
+      closeScreen();
     } else {
       setStep({name: 'profile', token});
+    }
+  }
+
+  async function finishSignUp(token: string, user: CurrentUser) {
+    await session.start(token, user);
+    if (passkeys.isSupported()) {
+      setStep({name: 'passkeyOffer'});
+    } else {
+      closeScreen();
     }
   }
 
@@ -53,6 +70,9 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
             onCodeSent={email => setStep({name: 'code', email})}
           />
         )}
+        {step.name === 'email' && passkeys.isSupported() && (
+          <PasskeySignIn onVerified={continueSignIn} />
+        )}
         {step.name === 'code' && (
           <CodeStep
             email={step.email}
@@ -63,8 +83,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         {step.name === 'profile' && (
           <ProfileStep
             token={step.token}
-            onCreated={user => finishSignIn(step.token, user)}
+            onCreated={user => finishSignUp(step.token, user)}
           />
+        )}
+        {step.name === 'passkeyOffer' && (
+          <PasskeyOfferStep onDone={closeScreen} />
         )}
       </ScrollContent>
     </Screen>
