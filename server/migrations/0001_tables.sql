@@ -315,6 +315,7 @@ CREATE INDEX "venues_search" ON "venues" USING gin ("folded_name" gin_trgm_ops);
 CREATE INDEX "works_search" ON "works" USING gin ("folded_title" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "diary_clocks_by_production" ON "diary_clocks" USING btree ("production_id");--> statement-breakpoint
 CREATE INDEX "log_entries_by_production" ON "log_entries" USING btree ("production_id","user_id");--> statement-breakpoint
+CREATE INDEX "log_entries_seen_order" ON "log_entries" USING btree ("user_id",coalesce("seen_on", '-infinity'),"id");--> statement-breakpoint
 CREATE INDEX "log_entries_feed" ON "log_entries" USING btree ("user_id","activity_at","id") WHERE "log_entries"."in_feed";--> statement-breakpoint
 CREATE INDEX "log_entries_reviews" ON "log_entries" USING btree ("production_id","activity_at","id") WHERE "log_entries"."review_text" is not null;--> statement-breakpoint
 CREATE INDEX "watchlist_items_by_production" ON "watchlist_items" USING btree ("production_id");--> statement-breakpoint
@@ -328,5 +329,6 @@ CREATE INDEX "push_tokens_by_user" ON "push_tokens" USING btree ("user_id");--> 
 CREATE INDEX "push_tokens_by_session" ON "push_tokens" USING btree ("session_token_hash");--> statement-breakpoint
 CREATE INDEX "quota_uses_by_key" ON "quota_uses" USING btree ("key_hmac","expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "follows_by_follower" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
 CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "review_likes_by_entry" ON "review_likes" USING btree ("log_entry_id");

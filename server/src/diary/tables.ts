@@ -54,6 +54,11 @@ export const logEntries = pgTable(
       sql`char_length(${table.reviewText}) between 1 and 2000`,
     ),
     index('log_entries_by_production').on(table.productionId, table.userId),
+    index('log_entries_seen_order').on(
+      table.userId,
+      sql`coalesce(${table.seenOn}, '-infinity')`,
+      table.id,
+    ),
     index('log_entries_feed')
       .on(table.userId, table.activityAt, table.id)
       .where(sql`${table.inFeed}`),

@@ -2,7 +2,7 @@ import type {Page} from '@bambalina/core/api/pagination';
 import type {Person} from '@bambalina/core/social/profile';
 import type {PeopleQuery} from '@bambalina/core/social/routes';
 import {foldText} from '@bambalina/core/text/foldText';
-import {and, eq, like, not, or, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {publicUserJson} from '../accounts/publicUser';
 import type {SessionUser} from '../accounts/sessions';
@@ -26,6 +26,15 @@ const matchRank = sql<number>`case
   else 2
 end`;
 
+const pageUserIds = sql`
+  select ${users.id} from ${users}
+  where (${matchesHandle} or ${users.foldedName} like ${sql.placeholder('pattern')})
+    and not ${isBlockedBetween(viewerIdPlaceholder, users.id)}
+    and (${matchRank}, ${users.handle})
+      > (${sql.placeholder('cursorRank')}, ${sql.placeholder('cursorHandle')})
+  order by ${matchRank}, ${users.handle}
+  limit ${sql.placeholder('rowLimit')}`;
+
 const searchQuery = definePreparedQuery(db =>
   db
     .select({
@@ -34,16 +43,8 @@ const searchQuery = definePreparedQuery(db =>
       matchRank,
     })
     .from(users)
-    .where(
-      and(
-        or(matchesHandle, like(users.foldedName, sql.placeholder('pattern'))),
-        not(isBlockedBetween(viewerIdPlaceholder, users.id)),
-        sql`(${matchRank}, ${users.handle})
-          > (${sql.placeholder('cursorRank')}, ${sql.placeholder('cursorHandle')})`,
-      ),
-    )
+    .where(sql`${users.id} = any(array(${pageUserIds}))`)
     .orderBy(matchRank, users.handle)
-    .limit(sql.placeholder('rowLimit'))
     .prepare('search_people'),
 );
 

@@ -14,6 +14,11 @@ export const follows = pgTable(
   table => [
     primaryKey({columns: [table.followerId, table.followeeId]}),
     check('follows_not_self', sql`${table.followerId} <> ${table.followeeId}`),
+    index('follows_by_follower').on(
+      table.followerId,
+      table.createdAt,
+      table.followeeId,
+    ),
     index('follows_by_followee').on(
       table.followeeId,
       table.createdAt,
