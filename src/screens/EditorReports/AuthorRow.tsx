@@ -2,15 +2,11 @@ import type {PublicUser} from '@bambalina/core/accounts/user';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Touchable} from '../../components/Touchable';
+import {PersonLink} from '../../components/people/PersonLink';
 import {useModerationActions} from '../../hooks/useModeration';
-import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
-import {sizes} from '../../styles/theme';
 
 interface AuthorRowProps {
   user: PublicUser;
@@ -20,7 +16,6 @@ interface AuthorRowProps {
 /** An account, with the button that suspends it or lifts its suspension. */
 export function AuthorRow({user, isSuspended}: AuthorRowProps) {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const actions = useModerationActions();
   const availableAction = isSuspended ? 'liftSuspension' : 'suspendUser';
   const [actionToConfirm, setActionToConfirm] = useState<
@@ -28,19 +23,9 @@ export function AuthorRow({user, isSuspended}: AuthorRowProps) {
   >(null);
   return (
     <View style={[layout.row, styles.row]}>
-      <Touchable
-        onPress={() => navigation.push('User', {userId: user.id})}
-        style={[layout.row, styles.profileLink]}>
-        <Avatar user={user} size={sizes.touchTarget} />
-        <View style={layout.fill}>
-          <AppText bold numberOfLines={1}>
-            {user.displayName}
-          </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
-            @{user.handle}
-          </AppText>
-        </View>
-      </Touchable>
+      <View style={styles.person}>
+        <PersonLink user={user} />
+      </View>
       <Button
         variant={isSuspended ? 'link' : 'danger'}
         label={t(`moderation.${availableAction}.action`)}
@@ -63,5 +48,5 @@ export function AuthorRow({user, isSuspended}: AuthorRowProps) {
 
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap'},
-  profileLink: {flex: 1, minWidth: 150},
+  person: {flex: 1, flexDirection: 'row', minWidth: 150},
 });

@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Icon} from '../../components/Icon';
 import {Poster} from '../../components/poster/Poster';
+import {ReviewText} from '../../components/review/ReviewText';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useMarkNotificationsRead} from '../../hooks/useNotifications';
@@ -17,6 +18,7 @@ import {colors, glass, radii, spacing} from '../../styles/theme';
 
 const AVATAR_SIZE = 44;
 const POSTER_WIDTH = 36;
+const EXCERPT_LENGTH = 120;
 
 function describeEvent({type, actor, review}: Notification, t: TFunction) {
   const name = actor.displayName;
@@ -82,6 +84,11 @@ export function NotificationRow({notification}: {notification: Notification}) {
           <Poster production={review.production} width={POSTER_WIDTH} />
         )}
       </Touchable>
+      {review?.reviewText && (
+        <View style={styles.excerpt}>
+          <ReviewText entry={review} excerptLength={EXCERPT_LENGTH} />
+        </View>
+      )}
     </View>
   );
 }
@@ -105,5 +112,10 @@ const styles = StyleSheet.create({
     height: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.violet,
+  },
+  excerpt: {
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
   },
 });
