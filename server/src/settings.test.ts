@@ -43,6 +43,8 @@ test.each([
   ['AUTH_SECRET', 'too short'],
   ['PORT', '70000'],
   ['TRUST_PROXY', 'true'],
+  ['APPLE_TEAM_ID', 'app.bambalina'],
+  ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => parseVariables({[name]: value})).toThrow(name);
 });
