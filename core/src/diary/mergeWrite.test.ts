@@ -130,3 +130,10 @@ test('a removal is remembered after many later watchlist changes', () => {
 
   expect(record.state.entry).toBeNull();
 });
+
+test('a retried write leaves the record unchanged', () => {
+  const [write] = createWrites([{kind: 'saveEntry', fields: {score: 6}}]);
+  const record = mergeWrite(EMPTY_RECORD, write);
+
+  expect(mergeWrite(record, write)).toEqual(record);
+});

@@ -66,7 +66,7 @@ export const diaryRoutes = {
     query: writeTimeSchema.extend({
       productionId: idSchema
         .optional()
-        .describe('With it, a repeated removal returns 200, not 404'),
+        .describe('With it, the removal of an unknown visit is remembered too'),
     }),
     response: diaryWriteResultSchema,
   },

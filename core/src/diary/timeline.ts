@@ -62,11 +62,15 @@ export function insertEvent(
   timeline: TimelineEvent[],
   event: TimelineEvent,
 ): TimelineEvent[] {
-  return trimTimeline([
-    ...timeline.filter(({changedAt}) => changedAt <= event.changedAt),
-    event,
-    ...timeline.filter(({changedAt}) => changedAt > event.changedAt),
-  ]);
+  const earlier = timeline.filter(
+    ({changedAt}) => changedAt <= event.changedAt,
+  );
+  const previous = earlier[earlier.length - 1];
+  const isRetry =
+    previous?.kind === event.kind && previous.changedAt === event.changedAt;
+  return isRetry
+    ? timeline
+    : trimTimeline([...earlier, event, ...timeline.slice(earlier.length)]);
 }
 
 /** Past the limit, drops the oldest event that the summary does not need. */

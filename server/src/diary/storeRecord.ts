@@ -1,7 +1,7 @@
 import type {EntryValues} from '@bambalina/core/diary/change';
 import type {DiaryRecord} from '@bambalina/core/diary/mergeWrite';
 import {getSeenOn} from '@bambalina/core/diary/visits';
-import {sql} from 'drizzle-orm';
+import {and, inArray, sql} from 'drizzle-orm';
 import {isDeepStrictEqual} from 'node:util';
 import type {Database} from '../database/connection';
 import {definePreparedQuery} from '../database/preparedQuery';
@@ -123,15 +123,21 @@ async function storeVisits(
   previousVisits: EntryValues['visits'],
   nextVisits: EntryValues['visits'],
 ): Promise<void> {
-  if (isDeepStrictEqual(previousVisits, nextVisits)) {
-    return;
+  const previousById = new Map(previousVisits.map(visit => [visit.id, visit]));
+  const nextById = new Map(nextVisits.map(visit => [visit.id, visit]));
+  const hasChanged = (id: string) =>
+    !isDeepStrictEqual(previousById.get(id), nextById.get(id));
+  const staleIds = [...previousById.keys()].filter(hasChanged);
+  const changedVisits = nextVisits.filter(({id}) => hasChanged(id));
+  if (staleIds.length > 0) {
+    await tx
+      .delete(visits)
+      .where(and(matchesRecordKey(visits), inArray(visits.id, staleIds)))
+      .execute(key);
   }
-  if (previousVisits.length > 0) {
-    await tx.delete(visits).where(matchesRecordKey(visits)).execute(key);
-  }
-  if (nextVisits.length > 0) {
+  if (changedVisits.length > 0) {
     await tx
       .insert(visits)
-      .values(nextVisits.map(visit => ({...key, ...visit})));
+      .values(changedVisits.map(visit => ({...key, ...visit})));
   }
 }

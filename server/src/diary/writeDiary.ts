@@ -3,7 +3,7 @@ import {hasFutureDate, type DiaryChange} from '@bambalina/core/diary/change';
 import type {DiaryWriteResult} from '@bambalina/core/diary/entry';
 import {mergeWrite} from '@bambalina/core/diary/mergeWrite';
 import type {WriteTime} from '@bambalina/core/diary/routes';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {SessionUser} from '../accounts/sessions';
 import {lockUsers} from '../accounts/users';
 import {getMarketDates} from '../catalogue/marketDates';
@@ -18,7 +18,7 @@ import {ownEntryColumns, toOwnEntry} from './entry';
 import {diaryErrors} from './errors';
 import {loadRecord, matchesRecordKey} from './loadRecord';
 import {storeRecord} from './storeRecord';
-import {logEntries, visits} from './tables';
+import {diaryClocks, logEntries, visits} from './tables';
 
 const ownEntryQuery = definePreparedQuery(db =>
   db
@@ -82,15 +82,24 @@ export async function writeDiary(
   };
 }
 
+/** Also finds a removed visit, by its clock, so that a repeated removal succeeds. */
 export async function getVisitProductionId(
   db: Database,
   userId: string,
   visitId: string,
 ): Promise<string> {
+  const hasVisitClock = sql`${diaryClocks.clocks} -> 'fieldTimes' ? ${`date:${visitId}`}`;
   const [visit] = await db
     .select({productionId: visits.productionId})
     .from(visits)
-    .where(and(eq(visits.userId, userId), eq(visits.id, visitId)));
+    .where(and(eq(visits.userId, userId), eq(visits.id, visitId)))
+    .unionAll(
+      db
+        .select({productionId: diaryClocks.productionId})
+        .from(diaryClocks)
+        .where(and(eq(diaryClocks.userId, userId), hasVisitClock)),
+    )
+    .limit(1);
   if (!visit) {
     throw commonErrors.notFound();
   }
