@@ -5,11 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {ProductionSummary} from '../../components/ProductionRow';
 import {Sheet} from '../../components/Sheet';
+import {Touchable} from '../../components/Touchable';
 import {layout} from '../../styles/layout';
-import {colors, spacing} from '../../styles/theme';
+import {colors, sizes, spacing} from '../../styles/theme';
 import {useRowDrag, type RowDragOptions} from './useRowDrag';
 
 const MOVES = [
@@ -22,7 +24,7 @@ interface TopFiveRowProps extends RowDragOptions {
   onRemove: () => void;
 }
 
-/** Besides a drag, the handle takes a tap and screen-reader actions. */
+/** The equivalents of a drag are the menu that a tap opens, and screen-reader actions. */
 export function TopFiveRow({
   production,
   onRemove,
@@ -48,7 +50,17 @@ export function TopFiveRow({
       role="listitem"
       style={[styles.slot, {height: slotHeight}, animatedStyle]}>
       <View style={[layout.card, styles.card]}>
-        <ProductionSummary production={production} />
+        <Touchable
+          aria-label={t('topFive.reorder', {name, position: index + 1})}
+          accessibilityActions={moves.map(move => ({
+            name: move.name,
+            label: t(`topFive.${move.name}`),
+          }))}
+          onAccessibilityAction={event => runMove(event.nativeEvent.actionName)}
+          onPress={() => setIsMenuOpen(moves.length > 0)}
+          style={[layout.row, layout.fill]}>
+          <ProductionSummary production={production} />
+        </Touchable>
         <IconButton
           variant="plain"
           icon="close"
@@ -57,21 +69,12 @@ export function TopFiveRow({
           onPress={onRemove}
         />
         <GestureDetector gesture={gesture}>
-          <View>
-            <IconButton
-              variant="plain"
-              icon="drag-horizontal-variant"
-              label={t('topFive.reorder', {name, position: index + 1})}
-              disabled={moves.length === 0}
-              accessibilityActions={moves.map(move => ({
-                name: move.name,
-                label: t(`topFive.${move.name}`),
-              }))}
-              onAccessibilityAction={event =>
-                runMove(event.nativeEvent.actionName)
-              }
-              onPress={() => setIsMenuOpen(true)}
-            />
+          <View
+            accessible
+            role="img"
+            aria-label={t('topFive.drag', {name})}
+            style={styles.handle}>
+            <Icon name="drag-horizontal-variant" size={22} />
           </View>
         </GestureDetector>
       </View>
@@ -100,5 +103,11 @@ const styles = StyleSheet.create({
     padding: 0,
     paddingLeft: 12,
     backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
   },
 });

@@ -28,7 +28,6 @@ export function SeenFilters({
   return (
     <View style={[layout.row, styles.chips]}>
       <MenuChip
-        icon="calendar-blank-outline"
         title={t('lists.filters.year')}
         options={[
           {value: null, label: t('lists.filters.allYears')},
@@ -38,7 +37,6 @@ export function SeenFilters({
         onChange={year => onFilterChange({...filter, year})}
       />
       <MenuChip
-        icon="map-marker-outline"
         title={t('lists.filters.market')}
         options={[
           {value: null, label: t('lists.filters.allMarkets')},

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -22,23 +22,32 @@ const TIMING = {duration: durations.fade};
 
 interface SwipeToRemoveProps {
   onRemove: () => Promise<void>;
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToRemove({onRemove, children}: SwipeToRemoveProps) {
   const {t} = useTranslation();
   const {contentWidth} = useLayout();
   const translateX = useSharedValue(0);
+  const [isSwiping, setIsSwiping] = useState(false);
 
-  async function finishRemoval() {
-    await onRemove();
-    // The list recycles this row for another production.
-    translateX.set(0);
+  async function finishSwipe(shouldRemove: boolean) {
+    if (shouldRemove) {
+      await onRemove();
+      // The list recycles this row for another production.
+      translateX.set(0);
+    }
+    setIsSwiping(false);
   }
 
   const pan = usePanGesture({
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setIsSwiping, true);
+    },
     onUpdate: ({translationX}) => {
       'worklet';
       translateX.set(Math.min(translationX, 0));
@@ -46,25 +55,25 @@ export function SwipeToRemove({onRemove, children}: SwipeToRemoveProps) {
     onDeactivate: ({translationX, velocityX, canceled}) => {
       'worklet';
       const distance = -(translationX + velocityX * PROJECTION_SECONDS);
+      const shouldRemove = !canceled && distance >= REMOVAL_DISTANCE;
       translateX.set(
-        canceled || distance < REMOVAL_DISTANCE
-          ? withTiming(0, TIMING)
-          : withTiming(-contentWidth, TIMING, () =>
-              scheduleOnRN(finishRemoval),
-            ),
+        withTiming(shouldRemove ? -contentWidth : 0, TIMING, isFinished => {
+          if (isFinished) {
+            scheduleOnRN(finishSwipe, shouldRemove);
+          }
+        }),
       );
     },
   });
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{translateX: translateX.get()}],
-    pointerEvents: translateX.get() === 0 ? 'auto' : 'none',
   }));
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View style={styles.clip}>
         <Animated.View style={animatedStyle}>
-          {children}
+          {children(isSwiping)}
           <View aria-hidden style={[layout.row, styles.label]}>
             <Icon name="bookmark-remove-outline" color="inverse" />
             <AppText variant="label" color="inverse" bold>

@@ -51,29 +51,32 @@ export function WatchlistRow({production, isPending, now}: WatchlistRowProps) {
 
   return (
     <SwipeToRemove onRemove={removeProduction}>
-      <DiaryRow
-        production={production}
-        isPending={isPending}
-        accessibilityActions={[
-          {name: 'remove', label: t('lists.watchlist.remove')},
-        ]}
-        onAccessibilityAction={removeProduction}
-        action={{
-          icon: 'bookmark-remove-outline',
-          label: t('lists.watchlist.removeTitle', {title}),
-          onPress: removeProduction,
-        }}>
-        <AppText variant="caption" color="muted">
-          {describeSchedule()}
-        </AppText>
-        {closingDate && isLastChance(production, formatLocalDate(now)) && (
-          <AppText variant="caption" color="warning" bold>
-            {t('lists.watchlist.lastChance', {
-              date: formatDate(closingDate, 'dayMonth'),
-            })}
+      {isSwiping => (
+        <DiaryRow
+          disabled={isSwiping}
+          production={production}
+          isPending={isPending}
+          accessibilityActions={[
+            {name: 'remove', label: t('lists.watchlist.remove')},
+          ]}
+          onAccessibilityAction={removeProduction}
+          action={{
+            icon: 'bookmark-remove-outline',
+            label: t('lists.watchlist.removeTitle', {title}),
+            onPress: removeProduction,
+          }}>
+          <AppText variant="caption" color="muted">
+            {describeSchedule()}
           </AppText>
-        )}
-      </DiaryRow>
+          {closingDate && isLastChance(production, formatLocalDate(now)) && (
+            <AppText variant="caption" color="warning" bold>
+              {t('lists.watchlist.lastChance', {
+                date: formatDate(closingDate, 'dayMonth'),
+              })}
+            </AppText>
+          )}
+        </DiaryRow>
+      )}
     </SwipeToRemove>
   );
 }
