@@ -10,7 +10,7 @@ import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {sizes, spacing} from '../../styles/theme';
 
-const EXCERPT_LENGTH = 140;
+const EXCERPT_LENGTH = 110;
 const POSTER_WIDTH = 80;
 const COMPACT_POSTER_WIDTH = 44;
 

@@ -9,14 +9,10 @@ import {RetryNotice} from '../../components/RetryNotice';
 import {ReviewCard} from '../../components/review/ReviewCard';
 import {SectionHeader} from '../../components/SectionHeader';
 import {SwitchRow} from '../../components/SwitchRow';
-import {useDiaryItem} from '../../hooks/useDiary';
 import {useReviews} from '../../hooks/useEntries';
 import {useFormatter} from '../../hooks/useFormatter';
-import {useCurrentUser, useRunSignedIn} from '../../hooks/useSession';
-import {
-  toDisplayedEntry,
-  type DisplayedEntry,
-} from '../../services/displayedEntry';
+import {useOwnEntry} from '../../hooks/useOwnEntry';
+import {useRunSignedIn, useUserId} from '../../hooks/useSession';
 import {spacing} from '../../styles/theme';
 
 const EXCERPT_LENGTH = 400;
@@ -32,13 +28,18 @@ export function ReviewsSection({
 }: ReviewsSectionProps) {
   const {t} = useTranslation();
   const {formatNumber} = useFormatter();
+  const userId = useUserId();
   const runSignedIn = useRunSignedIn();
   const [friendsFirst, setFriendsFirst] = useState(false);
   const query = useReviews(productionId, friendsFirst);
-  const {ownReview, otherReviews} = useOwnReviewOverlay(
+  const reviews = query.data ?? [];
+  const otherReviews = reviews.filter(({author}) => author.id !== userId);
+  const ownEntry = useOwnEntry(
     productionId,
-    query.data,
+    reviews.find(({author}) => author.id === userId),
+    query.dataUpdatedAt,
   );
+  const ownReview = ownEntry?.reviewText ? ownEntry : null;
   return (
     <View style={styles.section}>
       <SectionHeader
@@ -87,24 +88,6 @@ export function ReviewsSection({
       )}
     </View>
   );
-}
-
-/** Takes the user's own review from the diary, so that queued writes show at once. */
-function useOwnReviewOverlay(
-  productionId: string,
-  reviews: DisplayedEntry[] = [],
-) {
-  const user = useCurrentUser();
-  const diaryItem = useDiaryItem(productionId);
-  const ownEntry = user && diaryItem && toDisplayedEntry(diaryItem, user);
-  const listedOwnReview = reviews.find(({author}) => author.id === user?.id);
-  const otherReviews = reviews.filter(review => review !== listedOwnReview);
-  if (!ownEntry?.reviewText) {
-    return {ownReview: null, otherReviews};
-  }
-  // The list is fetched on every visit, so it knows best what others have done.
-  const {likeCount, hidden} = listedOwnReview ?? ownEntry;
-  return {ownReview: {...ownEntry, likeCount, hidden}, otherReviews};
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {useAppNavigation} from '../../navigation/routes';
 import {sizes, spacing} from '../../styles/theme';
 
-const NUMERAL_INSET = 28;
+const NUMERAL_INSET = 32;
 
 export function TopFiveRail({productions}: {productions: Card[]}) {
   const navigation = useAppNavigation();
@@ -51,7 +51,6 @@ const styles = StyleSheet.create({
   rail: {marginHorizontal: -sizes.gutter},
   content: {
     alignItems: 'flex-start',
-    gap: spacing.xs,
     paddingLeft: spacing.sm,
     paddingRight: sizes.gutter,
   },
@@ -59,9 +58,9 @@ const styles = StyleSheet.create({
   poster: {marginBottom: spacing.sm},
   numeral: {
     position: 'absolute',
-    left: -NUMERAL_INSET - spacing.xs,
+    left: -NUMERAL_INSET,
     bottom: -10,
-    width: 46,
+    width: 44,
     textAlign: 'center',
     fontSize: 60,
     lineHeight: 68,

@@ -15,7 +15,8 @@ export function useOwnEntries(user: PublicUser) {
         .sort(
           (left, right) =>
             compareSeenDates(left.seenOn, right.seenOn) ||
-            Number(right.isPending) - Number(left.isPending),
+            Number(right.isPending) - Number(left.isPending) ||
+            compareSeenDates(left.activityAt, right.activityAt),
         ),
     [diary, user],
   );

@@ -1,3 +1,4 @@
+import type {Review} from '@bambalina/core/social/review';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {ProductionRow} from '../../components/ProductionRow';
@@ -7,6 +8,8 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {StackHeader} from '../../components/StackHeader';
 import {useReview} from '../../hooks/useEntries';
+import {useOwnEntry} from '../../hooks/useOwnEntry';
+import {useUserId} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {isNotFoundError} from '../../services/apiErrors';
 import {layout} from '../../styles/layout';
@@ -29,11 +32,32 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
           {review => (
             <ScrollContent>
               <ProductionRow production={review.production} />
-              <ReviewCard entry={review} />
+              <CurrentReviewCard
+                review={review}
+                fetchedAt={query.dataUpdatedAt}
+              />
             </ScrollContent>
           )}
         </QueryBoundary>
       )}
     </Screen>
   );
+}
+
+/** Shows the user's queued edits on their own review. */
+function CurrentReviewCard({
+  review,
+  fetchedAt,
+}: {
+  review: Review;
+  fetchedAt: number;
+}) {
+  const isOwn = useUserId() === review.author.id;
+  const ownEntry = useOwnEntry(
+    review.production.id,
+    isOwn ? review : undefined,
+    fetchedAt,
+  );
+  const entry = isOwn ? ownEntry : review;
+  return entry && <ReviewCard entry={entry} />;
 }
