@@ -1,13 +1,8 @@
 import type {UserChanges} from '@bambalina/core/accounts/fields';
 import type {CurrentUser} from '@bambalina/core/accounts/user';
-import {
-  MAX_UPLOAD_BYTES,
-  UPLOAD_TOO_LARGE_MESSAGE,
-} from '@bambalina/core/api/upload';
 import {formatLocalDate} from '@bambalina/core/time/localDate';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useDevice} from '../device/DeviceContext';
-import {RefusalError} from '../services/apiErrors';
 import {catalogueKeys, viewerKeys} from '../services/queryKeys';
 import {useServices} from './useServices';
 import {useUserId} from './useSession';
@@ -58,19 +53,12 @@ export function useUpdateUser() {
 }
 
 export function useChangeAvatar() {
-  const {api, language} = useServices();
+  const {api} = useServices();
   const {pickers} = useDevice();
   const storeChangedUser = useStoreChangedUser();
 
   async function pickAvatar() {
     const file = await pickers.pickImage();
-    if ((file?.byteCount ?? 0) > MAX_UPLOAD_BYTES) {
-      throw new RefusalError(
-        413,
-        'file_too_large',
-        UPLOAD_TOO_LARGE_MESSAGE[language],
-      );
-    }
     return file && api.call('setAvatar', {file});
   }
 

@@ -5,6 +5,10 @@ import {
   type RouteResponse,
   type Routes,
 } from '@bambalina/core/api/routes';
+import {
+  MAX_UPLOAD_BYTES,
+  UPLOAD_TOO_LARGE_MESSAGE,
+} from '@bambalina/core/api/upload';
 import type {Language} from '@bambalina/core/text/language';
 import axios, {type AxiosResponse} from 'axios';
 import type {z} from 'zod';
@@ -98,6 +102,14 @@ export function createApiClient({
   async function call(name: RouteName, input: UntypedInput): Promise<unknown> {
     if (!connectivity.isOnline()) {
       throw new OfflineError(`Cannot call ${name} without a connection.`);
+    }
+    // The server's own refusal, without spending the upload to receive it.
+    if ((input.file?.byteCount ?? 0) > MAX_UPLOAD_BYTES) {
+      throw new RefusalError(
+        413,
+        'file_too_large',
+        UPLOAD_TOO_LARGE_MESSAGE[language],
+      );
     }
     const route: Route = routes[name];
     const token = input.token ?? getToken();
