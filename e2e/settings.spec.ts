@@ -91,6 +91,21 @@ test('signing out offline asks, then discards the unsent changes', async ({
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });
 
+test('an offline sign-out ends the server’s session on reconnect', async ({
+  page,
+  server,
+}) => {
+  await user.post('/auth/sign-out');
+  await getButton(page, 'Sign out').waitFor();
+  await page.context().setOffline(true);
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Sign in').waitFor();
+
+  await page.context().setOffline(false);
+
+  await expect.poll(() => server.query('select from sessions')).toEqual([]);
+});
+
 test('signing out everywhere ends the session of another phone', async ({
   page,
 }) => {

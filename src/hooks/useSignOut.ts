@@ -1,7 +1,16 @@
+import {useMutation} from '@tanstack/react-query';
+import {RefusalError} from '../services/apiErrors';
 import {useServices} from './useServices';
 
 export function useSignOut(userId: string) {
   const {api, session, stores, writeQueue} = useServices();
+
+  // Signing out works offline, so ending the server's session is retried while the app runs.
+  const revocation = useMutation({
+    mutationFn: (token: string) => api.call('signOut', {token}),
+    retry: (_failureCount, error) =>
+      !(error instanceof RefusalError && error.status === 401),
+  });
 
   /** Sends what it can, and returns how many writes and drafts signing out would discard. */
   async function flushChanges(): Promise<number> {
@@ -16,8 +25,7 @@ export function useSignOut(userId: string) {
     const token = session.getToken();
     await session.wipe(userId);
     if (token) {
-      // Signing out must work offline. The server's session then expires when idle.
-      await api.call('signOut', {token}).catch(() => {});
+      revocation.mutate(token);
     }
   }
 
