@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../styles/layout';
-import {sizes, spacing, type TextColor} from '../styles/theme';
+import {sizes, type TextColor} from '../styles/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -48,5 +48,5 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {gap: 12, minHeight: sizes.button, paddingVertical: spacing.xs},
+  row: {gap: 12, minHeight: sizes.button, paddingVertical: 12},
 });

@@ -168,11 +168,11 @@ describe('sending codes', () => {
   });
 
   test.each([
-    {trustedProxies: undefined, refusalCount: 1},
-    {trustedProxies: ['192.0.2.1'], refusalCount: 1},
-    {trustedProxies: ['127.0.0.1'], refusalCount: 0},
+    {trustedProxies: undefined, countedIp: 'connecting', refusalCount: 1},
+    {trustedProxies: ['192.0.2.1'], countedIp: 'connecting', refusalCount: 1},
+    {trustedProxies: ['127.0.0.1'], countedIp: 'forwarded', refusalCount: 0},
   ])(
-    'refuses $refusalCount of 31 forwarded IPs when TRUST_PROXY is $trustedProxies',
+    'stops at thirty an hour for the $countedIp IP when TRUST_PROXY is $trustedProxies',
     async ({trustedProxies, refusalCount}) => {
       const {guest} = await startSecondServer(server, {
         settings: {...server.context.settings, TRUST_PROXY: trustedProxies},

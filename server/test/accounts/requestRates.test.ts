@@ -5,7 +5,7 @@ import {setUpTestServer} from '../support/setUpTestServer';
 
 const server = setUpTestServer({limits: DEFAULT_LIMITS});
 
-/** Requests are injected, without sockets, so that 1,200 take a moment. */
+/** Requests are injected, without sockets, which keeps 1,200 concurrent requests fast. */
 async function createRequestSender() {
   const app = await buildApp(server.context);
   onTestFinished(() => app.close());

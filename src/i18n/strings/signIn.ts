@@ -30,7 +30,7 @@ export const signIn = defineStrings({
     title: 'Iniciar sesión',
     ghost: 'Adelante',
     intro:
-      'Guardá obras, puntualas y seguí a tus amigos. No hay contraseña: te mandamos un código por e-mail.',
+      'Guardá obras, puntualas y seguí a tus amigos. Sin contraseña: te mandamos un código.',
     email: 'E-mail',
     sendCode: 'Enviar código',
     codeTitle: 'Revisá tu e-mail',
