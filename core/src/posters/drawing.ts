@@ -1,6 +1,10 @@
 export const POSTER_WIDTH = 200;
 export const POSTER_HEIGHT = 300;
 
+export function getPosterHeight(width: number): number {
+  return (width * POSTER_HEIGHT) / POSTER_WIDTH;
+}
+
 export interface GradientStop {
   offset: number;
   color: string;

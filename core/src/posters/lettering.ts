@@ -1,4 +1,4 @@
-import {fitText} from '../text/fitText';
+import {fitText, getBaselineOffset} from '../text/fitText';
 import {POSTER_WIDTH, type FontFace, type TextLine} from './drawing';
 import type {Motif} from './motif';
 import type {Palette} from './palettes';
@@ -32,7 +32,6 @@ const LETTERINGS: Record<Motif['lettering'], Lettering> = {
 };
 
 const TITLE_LIMITS = {maxLines: 4, maxFontSize: 44, minFontSize: 14};
-const CAP_HEIGHT_EM = 0.73;
 
 function getAnchorX({textAnchor, title}: Motif): number {
   return textAnchor === 'middle'
@@ -58,8 +57,7 @@ export function layOutTitle(
   const leading = fontSize * lineHeight;
   const topInset =
     motif.textAnchor === 'middle' ? (height - lines.length * leading) / 2 : 0;
-  const firstBaseline =
-    top + topInset + (leading + fontSize * CAP_HEIGHT_EM) / 2;
+  const firstBaseline = top + topInset + getBaselineOffset(fontSize, leading);
   return lines.map((text, index) => ({
     text,
     x: getAnchorX(motif),

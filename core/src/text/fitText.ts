@@ -29,6 +29,7 @@ const ELLIPSIS = '…';
 // A line may break after a space, hyphen or slash, and after any CJK character.
 const SEGMENT_PATTERN = /[^ \-/\u3000-\u9fff]+[-/]* ?|\S ?/gu;
 const BALANCE_STEP_EM = 0.5;
+const CAP_HEIGHT_EM = 0.73;
 
 function measureSegment(text: string, letterSpacing: number): Segment {
   return {
@@ -122,4 +123,9 @@ export function fitText(
     }
   }
   return {lines: wrapAndTruncate(segments, constraints), fontSize: minFontSize};
+}
+
+/** The distance from the top of a line to the baseline that centres its capitals. */
+export function getBaselineOffset(fontSize: number, leading: number): number {
+  return (leading + fontSize * CAP_HEIGHT_EM) / 2;
 }

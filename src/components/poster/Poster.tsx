@@ -1,6 +1,6 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import {buildImageUrl, type ImageSize} from '@bambalina/core/images/imageUrl';
-import {POSTER_HEIGHT, POSTER_WIDTH} from '@bambalina/core/posters/drawing';
+import {getPosterHeight} from '@bambalina/core/posters/drawing';
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
@@ -42,7 +42,7 @@ export const Poster = memo(function Poster({
   // A URL rather than a flag, because a recycled row keeps this state.
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const {posterUrl} = production;
-  const height = (width * POSTER_HEIGHT) / POSTER_WIDTH;
+  const height = getPosterHeight(width);
   return (
     <View aria-hidden style={[styles.poster, {width, height, borderRadius}]}>
       {posterUrl === null || posterUrl === failedUrl ? (
