@@ -22,6 +22,7 @@ const DATE_STYLES = {
   dayMonth: {day: 'numeric', month: 'short'},
   monthYear: {month: 'long', year: 'numeric'},
   monthShort: {month: 'short'},
+  monthNarrow: {month: 'narrow'},
   weekday: {weekday: 'long'},
   weekdayShort: {weekday: 'short'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
