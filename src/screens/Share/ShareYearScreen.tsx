@@ -1,3 +1,41 @@
-export function ShareYearScreen() {
-  return null;
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {StackHeader} from '../../components/StackHeader';
+import {useDiaryQuery} from '../../hooks/useDiary';
+import {useCurrentUser} from '../../hooks/useSession';
+import {useYearSummary} from '../../hooks/useYearSummary';
+import type {ScreenProps} from '../../navigation/routes';
+import {layout} from '../../styles/layout';
+import {washes} from '../../styles/theme';
+import {YearStory} from './YearStory';
+
+export function ShareYearScreen({route}: ScreenProps<'ShareYear'>) {
+  const {t} = useTranslation();
+  const user = useCurrentUser();
+  const query = useDiaryQuery();
+  const summary = useYearSummary(route.params.year);
+  return (
+    <Screen
+      header={<StackHeader title={t('share.title')} />}
+      wash={washes.violet}>
+      <QueryBoundary query={query} skeleton="card">
+        {() =>
+          user && summary.visitCount > 0 ? (
+            <YearStory user={user} summary={summary} />
+          ) : (
+            <ScrollContent contentContainerStyle={layout.centered}>
+              <EmptyState
+                art="ticket"
+                ghost={t('year.empty.ghost')}
+                message={t('share.year.empty')}
+              />
+            </ScrollContent>
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
 }
