@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type LayoutRectangle} from 'react-native';
 import {colors, radii} from '../../styles/theme';
 import {CARD_SIZE, toPoints} from './cardGeometry';
 
@@ -10,28 +10,29 @@ interface ScaledCardFrameProps {
 
 /** Fits a card to the free space with a transform, which leaves its layout as captured. */
 export function ScaledCardFrame({label, children}: ScaledCardFrameProps) {
-  const [space, setSpace] = useState({width: 0, height: 0});
+  const [space, setSpace] = useState<LayoutRectangle>();
   const width = toPoints(CARD_SIZE.width);
   const height = toPoints(CARD_SIZE.height);
-  const scale = Math.min(space.width / width, space.height / height);
+  const scale = space
+    ? Math.min(space.width / width, space.height / height)
+    : 1;
   return (
     <View
       style={styles.space}
       onLayout={event => setSpace(event.nativeEvent.layout)}>
-      {scale > 0 && (
-        <View
-          accessible
-          role="img"
-          aria-label={label}
-          style={[
-            styles.frame,
-            {width: width * scale, height: height * scale},
-          ]}>
-          <View aria-hidden style={{width, height, transform: [{scale}]}}>
-            {children}
-          </View>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[
+          styles.frame,
+          !space && styles.unmeasured,
+          {width: width * scale, height: height * scale},
+        ]}>
+        <View aria-hidden style={{width, height, transform: [{scale}]}}>
+          {children}
         </View>
-      )}
+      </View>
     </View>
   );
 }
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  unmeasured: {opacity: 0},
 });
