@@ -48,5 +48,5 @@ export function AuthorRow({user, isSuspended}: AuthorRowProps) {
 
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap'},
-  person: {flex: 1, flexDirection: 'row', minWidth: 150},
+  person: {flex: 1, flexDirection: 'row', minWidth: 140},
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
+import {ProductionSummary} from '../../components/ProductionRow';
 import {layout} from '../../styles/layout';
 import {AuthorRow} from './AuthorRow';
 import {CaseEvidence} from './CaseEvidence';
@@ -26,13 +27,8 @@ export function CaseCard({moderationCase}: {moderationCase: ModerationCase}) {
           {t(`moderation.queue.state.${status}.${visibility}`)}
         </AppText>
       </View>
-      <View>
-        <AppText role="heading" variant="section">
-          {production.title}
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          {production.versionLabel} · {production.venue.name}
-        </AppText>
+      <View style={layout.row}>
+        <ProductionSummary production={production} />
       </View>
       <AuthorRow key={author.id} user={author} isSuspended={authorSuspended} />
       <CaseEvidence moderationCase={moderationCase} />

@@ -98,8 +98,8 @@ const styles = StyleSheet.create({
   summary: {gap: spacing.md, padding: spacing.md},
   typeBadge: {
     position: 'absolute',
-    right: -spacing.xs,
-    bottom: -spacing.xs,
+    right: -spacing.sm,
+    bottom: -spacing.sm,
     width: 22,
     height: 22,
     alignItems: 'center',

@@ -28,5 +28,9 @@ export function PushOffer() {
 }
 
 const styles = StyleSheet.create({
-  offer: {gap: spacing.md, marginBottom: spacing.md},
+  offer: {
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    marginBottom: spacing.md,
+  },
 });
