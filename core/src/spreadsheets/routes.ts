@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {RouteTable} from '../api/route';
 import {marketSchema} from '../catalogue/markets';
+import {dryRunQuerySchema} from '../editor/queries';
 import {dateOrderSchema} from './dateOrder';
 import {importReportSchema} from './importReport';
 
@@ -11,10 +12,7 @@ export const spreadsheetRoutes = {
     access: 'editor',
     summary:
       'Imports a CSV or .xlsx catalogue file, all or nothing. A dry run reports faults and changes',
-    query: z.object({
-      dryRun: z.stringbool().default(false),
-      dateOrder: dateOrderSchema.optional(),
-    }),
+    query: dryRunQuerySchema.extend({dateOrder: dateOrderSchema.optional()}),
     upload: true,
     response: importReportSchema,
   },

@@ -1,6 +1,7 @@
 import {foldText} from '@bambalina/core/text/foldText';
 import {inArray} from 'drizzle-orm';
 import {credits} from '../catalogue/tables';
+import {buildBulkInsert} from '../database/bulkInsert';
 import type {Database} from '../database/connection';
 import {splitIntoBatches} from '../database/rows';
 
@@ -31,6 +32,6 @@ export async function replaceCredits(
     })),
   );
   for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
-    await tx.insert(credits).values(batch);
+    await tx.execute(buildBulkInsert(credits, batch));
   }
 }

@@ -38,7 +38,6 @@ export async function exportCatalogue(
     for (const {production, work, venueName} of productionRows) {
       yield toCsvRow({
         ...production,
-        market,
         venue: venueName,
         work: work.title,
         genres: work.genres.join(', '),

@@ -5,11 +5,8 @@ import {sql} from 'drizzle-orm';
 import type {ServerContext} from '../context';
 import {runTransaction} from '../database/transaction';
 import {COLUMN_HEADERS} from './catalogueFile/columns';
-import {
-  findHeaderFaults,
-  listDateCells,
-  parseRows,
-} from './catalogueFile/parseRows';
+import {findHeaderFaults} from './catalogueFile/findHeaderFaults';
+import {listDateCells, parseRows} from './catalogueFile/parseRows';
 import {buildReport} from './import/buildReport';
 import {planImport} from './import/planImport';
 import {writePlan} from './import/writePlan';

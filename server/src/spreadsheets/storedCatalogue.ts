@@ -25,6 +25,7 @@ const productionJson = selectJsonObject({
   id: productions.id,
   revision: productions.revision,
   venueId: productions.venueId,
+  market: venues.market,
   workId: productions.workId,
   title: productions.title,
   versionLabel: productions.versionLabel,

@@ -1,6 +1,6 @@
 /** In the export's order. Each column's first header is the one that it writes. */
 export const COLUMN_HEADERS = {
-  market: ['market', 'mercado', 'plaza'],
+  market: ['market', 'circuito', 'mercado', 'plaza'],
   venue: ['venue', 'theatre', 'theater', 'teatro', 'sala'],
   area: ['area', 'zona', 'barrio'],
   address: ['address', 'dirección', 'domicilio'],
@@ -51,6 +51,23 @@ export const COLUMN_HEADERS = {
 export type ColumnKey = keyof typeof COLUMN_HEADERS;
 
 export const COLUMN_KEYS = Object.keys(COLUMN_HEADERS) as ColumnKey[];
+
+export const REQUIRED_COLUMNS: ColumnKey[] = ['market', 'venue'];
+
+export const REQUIRED_PRODUCTION_COLUMNS: ColumnKey[] = [
+  'title',
+  'openingDate',
+];
+
+/** A row that fills only these is a venue alone. */
+export const VENUE_ROW_COLUMNS = new Set<string>([
+  ...REQUIRED_COLUMNS,
+  'area',
+  'address',
+  'lat',
+  'lng',
+  'id',
+]);
 
 export function getDefaultHeader(key: ColumnKey): string {
   return COLUMN_HEADERS[key][0];

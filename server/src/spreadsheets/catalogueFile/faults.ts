@@ -82,11 +82,11 @@ export const faultMessages = {
   },
   venueNameTaken: {
     en: 'Another venue in this market has this name.',
-    es: 'Otro teatro de esta plaza tiene ese nombre.',
+    es: 'Otro teatro de este circuito tiene ese nombre.',
   },
   venueMarketChanged: {
-    en: 'The venue with this id is in another market. Clear the id to add a new venue.',
-    es: 'El teatro con este id está en otra plaza. Borrá el id para agregar un teatro nuevo.',
+    en: 'The venue with this id is in another market. Change that in its form, or clear the id to add a new venue.',
+    es: 'El teatro con este id está en otro circuito. Cambialo en su formulario, o borrá el id para agregar un teatro nuevo.',
   },
   severalStoredRuns: {
     en: 'These dates fit several stored runs of this title at this venue. Add the id from an export.',

@@ -1,52 +1,27 @@
 import type {Language, LocalizedText} from '@bambalina/core/text/language';
 import {getIssueMessage} from '@bambalina/core/validation/issueMessage';
 import type {z} from 'zod';
+import {isFormulaError} from '../table/cellText';
 import type {DateFormat} from '../table/dateCell';
 import {iterateInSlices} from '../table/iterateInSlices';
 import type {Table} from '../table/readTable';
 import type {TableRow} from '../table/tableRow';
-import {COLUMN_KEYS, type ColumnKey} from './columns';
+import {
+  COLUMN_KEYS,
+  REQUIRED_COLUMNS,
+  REQUIRED_PRODUCTION_COLUMNS,
+  VENUE_ROW_COLUMNS,
+  type ColumnKey,
+} from './columns';
 import {faultMessages, type Fault} from './faults';
 import {createRowSchema, type CatalogueRow} from './rowSchema';
 
-const REQUIRED_COLUMNS: ColumnKey[] = ['market', 'venue'];
-const REQUIRED_PRODUCTION_COLUMNS: ColumnKey[] = ['title', 'openingDate'];
-const VENUE_ROW_COLUMNS = new Set<string>([
-  ...REQUIRED_COLUMNS,
-  'area',
-  'address',
-  'lat',
-  'lng',
-  'id',
-]);
-const FORMULA_ERROR_PATTERN =
-  /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|NUM|DIV\/0)[!?])$/;
 const MAX_EXCERPT_LENGTH = 40;
 
 /** The non-empty cells of a row. */
 type Cells = Partial<Record<ColumnKey, string>>;
 
 type CellFault = Omit<Fault, 'rowNumber'>;
-
-export function findHeaderFaults({
-  headerRow,
-  columns,
-}: Table<ColumnKey>): Fault[] {
-  const keys = columns.map(({key}) => key);
-  const faults: CellFault[] = [
-    ...REQUIRED_COLUMNS.filter(key => !keys.includes(key)).map(column => ({
-      column,
-      message: faultMessages.missingColumn,
-    })),
-    ...columns
-      .filter(({key}, position) => key && keys.indexOf(key) < position)
-      .map(({index}) => ({
-        column: index,
-        message: faultMessages.repeatedColumn,
-      })),
-  ];
-  return faults.map(fault => ({rowNumber: headerRow.rowNumber, ...fault}));
-}
 
 export function listDateCells({columns, rows}: Table<ColumnKey>): string[] {
   return columns
@@ -74,26 +49,34 @@ function findExtraCell(
     : [{column, message: faultMessages.extraCell}];
 }
 
+function findEmptyCells(
+  cells: Cells,
+  columns: ColumnKey[],
+  message: LocalizedText,
+): CellFault[] {
+  return columns
+    .filter(column => !cells[column])
+    .map(column => ({column, message}));
+}
+
 function findMissingValues(cells: Cells): CellFault[] {
-  const isProduction = Object.keys(cells).some(
-    key => !VENUE_ROW_COLUMNS.has(key),
+  const isVenueRow = Object.keys(cells).every(key =>
+    VENUE_ROW_COLUMNS.has(key),
   );
-  const faults: CellFault[] = [];
-  for (const column of COLUMN_KEYS) {
-    const text = cells[column];
-    if (text && FORMULA_ERROR_PATTERN.test(text)) {
-      faults.push({column, message: faultMessages.formulaError});
-    } else if (!text && REQUIRED_COLUMNS.includes(column)) {
-      faults.push({column, message: faultMessages.required});
-    } else if (
-      !text &&
-      isProduction &&
-      REQUIRED_PRODUCTION_COLUMNS.includes(column)
-    ) {
-      faults.push({column, message: faultMessages.requiredForProduction});
-    }
-  }
-  return faults;
+  return [
+    ...findEmptyCells(cells, REQUIRED_COLUMNS, faultMessages.required),
+    ...findEmptyCells(
+      cells,
+      isVenueRow ? [] : REQUIRED_PRODUCTION_COLUMNS,
+      faultMessages.requiredForProduction,
+    ),
+  ];
+}
+
+function findFormulaErrors(cells: Cells): CellFault[] {
+  return COLUMN_KEYS.filter(column => isFormulaError(cells[column] ?? '')).map(
+    column => ({column, message: faultMessages.formulaError}),
+  );
 }
 
 function toCellFault(issue: z.core.$ZodIssue, cells: Cells): CellFault {
@@ -126,6 +109,7 @@ export async function parseRows(
     const {data, error} = rowSchema.safeParse(cells);
     const cellFaults = [
       ...(error?.issues ?? []).map(issue => toCellFault(issue, cells)),
+      ...findFormulaErrors(cells),
       ...findMissingValues(cells),
       ...findExtraCell(table, tableRow),
     ];

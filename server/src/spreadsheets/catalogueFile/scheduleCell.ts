@@ -2,6 +2,7 @@ import type {ScheduleSlot} from '@bambalina/core/catalogue/scheduleSlot';
 import {localDateSchema} from '@bambalina/core/validation/scalars';
 import {formatSlots, parseSlots} from './slots';
 
+const MAX_PERIOD_COUNT = 200;
 const PERIOD_PATTERN =
   /^(.*?)(?: (?:from|desde) (\S+))?(?: (?:until|hasta) (\S+))?$/is;
 
@@ -25,7 +26,10 @@ function parsePeriod(text: string): SchedulePeriod | undefined {
 /** Parses `Sat 19:30 until 2027-02-28 | Sun 15:00 from 2027-03-01`. Undefined if invalid. */
 export function parseScheduleCell(text: string): SchedulePeriod[] | undefined {
   const periods = text.split('|').map(parsePeriod);
-  return periods.every(period => period !== undefined) ? periods : undefined;
+  return periods.length <= MAX_PERIOD_COUNT &&
+    periods.every(period => period !== undefined)
+    ? periods
+    : undefined;
 }
 
 /** Equal schedules give equal text, whatever the order of `periods`. */

@@ -1,4 +1,11 @@
 import type {ScheduleSlot} from '@bambalina/core/catalogue/scheduleSlot';
+import {scheduleFieldsSchema} from '@bambalina/core/editor/fields';
+import {
+  flattenWeeklyTimes,
+  groupSlotsByTime,
+  normalizeSlots,
+  type WeeklyTime,
+} from '@bambalina/core/editor/weeklyTimes';
 import {foldText} from '@bambalina/core/text/foldText';
 import {WEEKDAYS_BY_NAME} from '../table/calendarNames';
 
@@ -49,16 +56,14 @@ function parseWeekdays(token: string): number[] | undefined {
 
 /** Parses `Tue-Sat 19:30; Wed, Sat 14:30`. Undefined if any part is unreadable. */
 export function parseSlots(text: string): ScheduleSlot[] | undefined {
-  const slotsByKey = new Map<string, ScheduleSlot>();
+  const weeklyTimes: WeeklyTime[] = [];
   let weekdays: number[] = [];
   let isAfterTime = false;
   for (const token of splitTokens(text)) {
     const time = parseTime(token);
     const moreWeekdays = parseWeekdays(token);
     if (time && weekdays.length > 0) {
-      for (const weekday of weekdays) {
-        slotsByKey.set(`${weekday} ${time}`, {weekday, time});
-      }
+      weeklyTimes.push({time, weekdays});
     } else if (moreWeekdays) {
       weekdays = isAfterTime
         ? moreWeekdays
@@ -68,23 +73,19 @@ export function parseSlots(text: string): ScheduleSlot[] | undefined {
     }
     isAfterTime = time !== undefined;
   }
-  return isAfterTime ? sortSlots([...slotsByKey.values()]) : undefined;
-}
-
-function sortSlots(slots: ScheduleSlot[]): ScheduleSlot[] {
-  return slots.toSorted(
-    (first, second) =>
-      first.weekday - second.weekday || first.time.localeCompare(second.time),
-  );
+  const slots = flattenWeeklyTimes(weeklyTimes);
+  return isAfterTime
+    ? scheduleFieldsSchema.shape.slots.safeParse(slots).data
+    : undefined;
 }
 
 /** `weekdays` is ascending. Three or more consecutive days become a range. */
-function formatWeekdays(weekdays: Set<number>): string {
+function formatWeekdays(weekdays: number[]): string {
   const ranges: string[] = [];
   for (const first of weekdays) {
-    if (!weekdays.has(first - 1)) {
+    if (!weekdays.includes(first - 1)) {
       let last = first;
-      while (weekdays.has(last + 1)) {
+      while (weekdays.includes(last + 1)) {
         last++;
       }
       const labels = WEEKDAY_LABELS.slice(first - 1, last);
@@ -98,12 +99,7 @@ function formatWeekdays(weekdays: Set<number>): string {
 
 /** Equal sets of slots give equal text. */
 export function formatSlots(slots: ScheduleSlot[]): string {
-  const weekdaysByTime = new Map<string, Set<number>>();
-  for (const {weekday, time} of sortSlots(slots)) {
-    const weekdays = weekdaysByTime.get(time) ?? new Set();
-    weekdaysByTime.set(time, weekdays.add(weekday));
-  }
-  return [...weekdaysByTime]
-    .map(([time, weekdays]) => `${formatWeekdays(weekdays)} ${time}`)
+  return groupSlotsByTime(normalizeSlots(slots))
+    .map(({time, weekdays}) => `${formatWeekdays(weekdays)} ${time}`)
     .join('; ');
 }

@@ -1,3 +1,4 @@
+import {overlapsRun} from '@bambalina/core/editor/runOverlap';
 import {foldText} from '@bambalina/core/text/foldText';
 import {sql} from 'drizzle-orm';
 import {productions} from '../../catalogue/tables';
@@ -25,11 +26,8 @@ function hasSameOpening(row: ProductionRow, run: ProductionRecord): boolean {
   return row.openingDate === run.openingDate;
 }
 
-function overlapsRun(row: ProductionRow, run: ProductionRecord): boolean {
-  return (
-    (!run.closingDate || row.openingDate <= run.closingDate) &&
-    (!row.closingDate || run.openingDate <= row.closingDate)
-  );
+function hasOverlap(row: ProductionRow, run: ProductionRecord): boolean {
+  return overlapsRun(run, row.openingDate, row.closingDate ?? null);
 }
 
 async function loadCandidates(db: Database, rows: RowAtVenue[]) {
@@ -106,7 +104,7 @@ export async function matchProductions(
   for await (const {row} of iterateInSlices(rows)) {
     addMatch(row, runsById.get(row.id ?? ''));
   }
-  for (const isMatch of [hasSameOpening, overlapsRun]) {
+  for (const isMatch of [hasSameOpening, hasOverlap]) {
     const unmatchedRows = rows.filter(({row}) => !matches.has(row));
     for await (const {row, venue} of iterateInSlices(unmatchedRows)) {
       const runs = unmatchedRuns.get(getRunKey(venue.id, row.title)) ?? [];

@@ -23,9 +23,7 @@ export interface PlannedRecord<Values> extends Draft<Values> {
   changedColumns: ColumnKey[];
 }
 
-export interface PlannedProduction extends PlannedRecord<ProductionRecord> {
-  venue: VenueRecord;
-}
+export type PlannedProduction = PlannedRecord<ProductionRecord>;
 
 export interface ImportPlan {
   venues: PlannedRecord<VenueRecord>[];

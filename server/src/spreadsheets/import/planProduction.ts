@@ -18,6 +18,7 @@ function mergeRow({row, venue, stored, workId}: MatchedRow): ProductionRecord {
     id: stored?.id ?? row.id ?? randomUUID(),
     revision: stored?.revision ?? 0,
     venueId: venue.id,
+    market: venue.market,
     workId,
     title: stored && stored.id !== row.id ? stored.title : row.title,
     versionLabel:
@@ -60,7 +61,7 @@ export function planProduction(
   const {row, venue, stored} = matchedRow;
   const values = mergeRow(matchedRow);
   checkDates(row, values, reportFault);
-  const record = toPlannedRecord(
+  return toPlannedRecord(
     {rowNumber: row.rowNumber, stored, values},
     production => ({
       venue: production.venueId,
@@ -76,5 +77,4 @@ export function planProduction(
       ticketUrl: production.ticketUrl,
     }),
   );
-  return {...record, venue};
 }

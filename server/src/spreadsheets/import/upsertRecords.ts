@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {productions, venues, works} from '../../catalogue/tables';
+import {buildBulkInsert} from '../../database/bulkInsert';
 import type {Database} from '../../database/connection';
 import {mapConstraintErrors} from '../../database/errors';
 import {importErrors} from '../errors';
@@ -15,34 +16,24 @@ const rethrowAsConflict = mapConstraintErrors({
 
 /**
  * Inserts or updates `records`, and increments each `revision`. Throws a conflict
- * if a stored revision differs. The records travel as one JSON parameter, which
- * costs the event loop far less than a parameter per value.
+ * if a stored revision differs.
  */
 export async function upsertRecords<Table extends CatalogueTable>(
   tx: Database,
   table: Table,
   records: (Table['$inferInsert'] & {revision: number})[],
 ): Promise<void> {
-  const keys = Object.keys(records[0] ?? {});
-  const columnNames = new Map(keys.map(key => [key, toSnakeCase(key)]));
-  const rows = records.map(record =>
-    Object.fromEntries(
-      Object.entries({...record, revision: record.revision + 1}).map(
-        ([key, value]) => [columnNames.get(key), value],
-      ),
-    ),
-  );
-  const columns = [...columnNames.values()].map(name => sql.identifier(name));
-  const columnList = sql.join(columns, sql`, `);
-  const assignments = columns.map(
-    column => sql`${column} = excluded.${column}`,
-  );
+  const rows = records.map(record => ({
+    ...record,
+    revision: record.revision + 1,
+  }));
+  const assignments = Object.keys(rows[0] ?? {})
+    .map(key => sql.identifier(toSnakeCase(key)))
+    .map(column => sql`${column} = excluded.${column}`);
 
   const {rowCount} = await tx
     .execute(
-      sql`insert into ${table} (${columnList})
-        select ${columnList}
-        from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})
+      sql`${buildBulkInsert(table, rows)}
         on conflict (id) do update set ${sql.join(assignments, sql`, `)}
         where ${table.revision} = excluded.revision - 1`,
     )

@@ -2,6 +2,13 @@
 // already has one before a formula character gets another, so it reads back whole.
 export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@\t\r])/;
+const FORMULA_ERROR_PATTERN =
+  /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|NUM|DIV\/0)[!?])$/;
+
+/** True for the text that a failed formula leaves in a CSV file, such as #REF!. */
+export function isFormulaError(text: string): boolean {
+  return FORMULA_ERROR_PATTERN.test(text);
+}
 
 export function unescapeFormula(text: string): string {
   return text.replace(FORMULA_ESCAPE_PATTERN, '');

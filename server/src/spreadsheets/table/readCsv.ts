@@ -11,7 +11,7 @@ import {MAX_ROW_COUNT, toTableRow, type TableRow} from './tableRow';
 
 // Tab wins a tie, so the commas of a one-column file stay in their cells.
 const DELIMITERS = ['\t', ',', ';', '|'];
-const CHUNK_LENGTH = 64 * 1024;
+const CHUNK_LENGTH = 32 * 1024;
 
 function decodeUtf8(bytes: Uint8Array): string {
   try {
