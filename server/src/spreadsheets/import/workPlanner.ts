@@ -102,7 +102,8 @@ export async function createWorkPlanner(db: Database) {
     }
     if (!draftsById.has(values.id)) {
       draftsById.set(values.id, {rowNumber: row.rowNumber, stored, values});
-      if (row.id && row.work && work === current) {
+      // As with titles and venue names, only a row with an id changes a spelling.
+      if (row.id && row.work) {
         values.title = row.work;
       }
     }

@@ -2,15 +2,13 @@ import Papa from 'papaparse';
 import {normalizeLineEndings} from './cellText';
 import {tableErrors} from './errors';
 import {
-  compareHeaders,
   findHeader,
   HEADER_SEARCH_ROW_COUNT,
   type HeaderMatcher,
 } from './header';
 import {MAX_ROW_COUNT, toTableRow, type TableRow} from './tableRow';
 
-// Tab wins a tie, so the commas of a one-column file stay in their cells.
-const DELIMITERS = ['\t', ',', ';', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 32 * 1024;
 
 function decodeUtf8(bytes: Uint8Array): string {
@@ -21,18 +19,25 @@ function decodeUtf8(bytes: Uint8Array): string {
   }
 }
 
-// Papa's own detection is misled by title rows and decimal commas.
-function detectDelimiter(text: string, matchHeader: HeaderMatcher): string {
+/**
+ * Returns the delimiter that reveals the most known headers, then the most cells.
+ * Papa's own detection is misled by title rows and decimal commas.
+ */
+function detectDelimiter(text: string, matchHeader: HeaderMatcher) {
   const candidates = DELIMITERS.map(delimiter => {
     const {data} = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), {
       delimiter,
       skipEmptyLines: 'greedy',
     });
-    return {delimiter, ...findHeader(data, matchHeader)};
+    const {knownColumnCount} = findHeader(data, matchHeader);
+    return {delimiter, knownColumnCount, cellCount: data.flat().length};
   });
-  return candidates.reduce((best, candidate) =>
-    compareHeaders(best, candidate) <= 0 ? best : candidate,
-  ).delimiter;
+  const [bestCandidate] = candidates.sort(
+    (first, second) =>
+      second.knownColumnCount - first.knownColumnCount ||
+      second.cellCount - first.cellCount,
+  );
+  return bestCandidate?.delimiter;
 }
 
 /** Returns the non-empty rows. Yields to the event loop between chunks. */
