@@ -58,7 +58,7 @@ export function planProduction(
   matchedRow: MatchedRow,
   reportFault: ReportFault,
 ): PlannedProduction {
-  const {row, venue, stored} = matchedRow;
+  const {row, stored} = matchedRow;
   const values = mergeRow(matchedRow);
   checkDates(row, values, reportFault);
   return toPlannedRecord(

@@ -27,7 +27,7 @@ function detectDelimiter(text: string, matchHeader: HeaderMatcher) {
   const candidates = DELIMITERS.map(delimiter => {
     const {data} = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), {
       delimiter,
-      skipEmptyLines: 'greedy',
+      skipEmptyLines: true,
     });
     const {knownColumnCount} = findHeader(data, matchHeader);
     return {delimiter, knownColumnCount, cellCount: data.flat().length};
