@@ -195,3 +195,19 @@ test('a guest’s like resumes after sign-in without undoing an earlier like', a
   expect(await response.json()).toEqual({liked: true, likeCount: 1});
   await expect(getLikeButton(page)).toBeChecked();
 });
+
+test('a link to a deleted review says that it is gone', async ({
+  page,
+  server,
+}) => {
+  const {author, production, review} = await createReview(server, {
+    reviewText: 'Great',
+  });
+  await saveEntry(author, production, {reviewText: null});
+
+  await page.goto(`/Review/${review.id}`);
+
+  await expect(
+    getVisibleText(page, 'This review is no longer available.'),
+  ).toBeVisible();
+});

@@ -6,7 +6,13 @@ import {buildRequests, listStoredIds} from './support/routeRequests';
 import {setUpTestServer} from './support/setUpTestServer';
 import {saveEntry} from './support/social';
 
-const server = setUpTestServer();
+// Without these settings, the app association routes return 404.
+const server = setUpTestServer({
+  variables: {
+    APPLE_TEAM_ID: 'ABCDE12345',
+    ANDROID_CERT_FINGERPRINTS: Array(32).fill('AB').join(':'),
+  },
+});
 
 const HIDDEN_TEXT = 'Text that an editor has hidden';
 const VISIT_NOTE = 'A private note on a visit';
