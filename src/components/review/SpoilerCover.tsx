@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
-import {colors, radii, spacing} from '../../styles/theme';
+import {colors, radii, spacing, textColors} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 
@@ -37,7 +37,17 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     overflow: 'hidden',
   },
-  placeholder: {padding: spacing.xs},
+  placeholder: {
+    padding: spacing.xs,
+    // Android's BlurView is only a scrim, so there the text is drawn as its own shadow.
+    ...Platform.select({
+      android: {
+        color: 'rgba(255, 255, 255, 0)',
+        textShadowColor: textColors.secondary,
+        textShadowRadius: 3 * BLUR_AMOUNT,
+      },
+    }),
+  },
   button: {
     borderColor: colors.outline,
     borderTopColor: colors.outline,
