@@ -10,7 +10,8 @@ export function getLocalTime(startTime: string): string {
 }
 
 export function getLocalDateTime(startTime: string): string {
-  return startTime.slice(0, 16);
+  // Not one slice: V8 compares sliced strings several times more slowly.
+  return `${getLocalDate(startTime)}T${getLocalTime(startTime)}`;
 }
 
 /** A performance before this local time belongs to the previous evening. */

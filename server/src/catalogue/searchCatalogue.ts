@@ -24,7 +24,6 @@ function defineSearch(matcher: SearchMatcher) {
     const {results} = getOnlyRow(
       await searchQuery(db).execute({
         query,
-        marketDates,
         includesCredits: query.length >= MIN_CREDIT_QUERY_LENGTH,
         ...matcher.getParameters(query),
       }),

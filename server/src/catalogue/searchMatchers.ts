@@ -13,7 +13,18 @@ export interface SearchMatcher {
   getParameters(foldedQuery: string): object;
 }
 
-const query = sql`${sql.placeholder('query')}::text`;
+/**
+ * The subquery hides the value from the planner, which then reuses one plan.
+ * Planning a search takes longer than running it.
+ */
+export function selectParameter(
+  name: string,
+  type: 'text' | 'text[]' | 'boolean',
+): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
+const query = selectParameter('query', 'text');
 
 /** Folded text has no `%` or `_` to escape. */
 function buildWordStartPatterns(text: string): string[] {
@@ -30,13 +41,15 @@ function listTranspositions(text: string): string[] {
   );
 }
 
+const longestWord = selectParameter('longestWord', 'text');
+
 /** Each word of the query starts a word of the column. */
 export const prefixMatcher: SearchMatcher = {
   name: 'prefix',
-  // The trigram index serves `like any` but not `like all`.
+  // The trigram index cannot serve `like all`, so it looks up the longest word.
   buildCondition: column => sql`
-    ${column} like any(${sql.placeholder('longestWordPatterns')})
-    and ' ' || ${column} like all(${sql.placeholder('wordPatterns')})`,
+    (${column} like ${longestWord} || '%' or ${column} like '% ' || ${longestWord} || '%')
+    and ' ' || ${column} like all(${selectParameter('wordPatterns', 'text[]')})`,
   buildScore: column => sql`case
     when ${column} = ${query} then 1
     when strpos(' ' || ${column} || ' ', ' ' || ${query} || ' ') > 0 then 0.8
@@ -45,18 +58,17 @@ export const prefixMatcher: SearchMatcher = {
   end::real`,
   getParameters(foldedQuery) {
     const words = foldedQuery.split(' ');
-    const longestWord = words.reduce((longest, word) =>
-      word.length >= longest.length ? word : longest,
-    );
     return {
-      longestWordPatterns: buildWordStartPatterns(longestWord),
+      longestWord: words.reduce((longest, word) =>
+        word.length >= longest.length ? word : longest,
+      ),
       wordPatterns: words.map(word => `% ${word}%`),
     };
   },
 };
 
 const hasTransposition = (column: Column) =>
-  sql`${column} like any(${sql.placeholder('transpositionPatterns')})`;
+  sql`${column} like any(${selectParameter('transpositionPatterns', 'text[]')})`;
 
 /** The column holds something like the query. Needs a lowered similarity threshold. */
 export const typoMatcher: SearchMatcher = {

@@ -3,59 +3,75 @@ import {sql, type SQL} from 'drizzle-orm';
 import {selectJsonObject} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {selectCard, venueSummaryJson, type CardRow} from './card';
-import {isCurrent} from './isCurrent';
 import {creditJson} from './productionDetail';
-import type {SearchMatcher} from './searchMatchers';
+import {selectParameter, type SearchMatcher} from './searchMatchers';
 import {credits, productions, venues, works} from './tables';
 
 // Literals, because PostgreSQL replans a statement whose limit is a parameter.
 const MAX_PRODUCTION_COUNT = sql`30`;
 const MAX_VENUE_COUNT = sql`10`;
-const MAX_CREDIT_COUNT = sql`300`;
+/** Bounds the works or credits that a common word joins to productions. */
+const MAX_CANDIDATE_COUNT = sql`300`;
 /** A credit ranks below a title that matches equally well. */
 const CREDIT_WEIGHT = sql`0.74`;
 
-function selectProductionMatches({
-  buildCondition,
-  buildScore,
-}: SearchMatcher): SQL<{card: CardRow; matchedCredit: Credit | null}[]> {
+const RANKED_COLUMNS = sql`${productions.id}, ${productions.closingDate}, ${productions.ratingCount}`;
+// A current production has a later closing date than a closed one, or none.
+const KEEP_BEST_PRODUCTIONS = sql`
+  order by score desc, closing_date desc nulls first, rating_count desc, id
+  limit ${MAX_PRODUCTION_COUNT}`;
+
+function selectTitleMatches({buildCondition, buildScore}: SearchMatcher): SQL {
+  return sql`
+    select ${RANKED_COLUMNS}, ${buildScore(productions.foldedTitle)} as score,
+      null::integer as credit_position
+    from ${productions}
+    where ${buildCondition(productions.foldedTitle)}`;
+}
+
+function selectWorkMatches({buildCondition, buildScore}: SearchMatcher): SQL {
+  return sql`
+    select ${RANKED_COLUMNS}, score, null::integer from (
+      select ${works.id} as work_id, ${buildScore(works.foldedTitle)} as score
+      from ${works}
+      where ${buildCondition(works.foldedTitle)}
+      order by score desc limit ${MAX_CANDIDATE_COUNT}
+    ) candidates join ${productions} using (work_id)`;
+}
+
+function selectCreditMatches({buildCondition, buildScore}: SearchMatcher): SQL {
+  return sql`
+    select ${RANKED_COLUMNS}, score * ${CREDIT_WEIGHT}, position from (
+      select ${credits.productionId}, ${credits.position}, ${buildScore(credits.foldedName)} as score
+      from ${credits}
+      where ${selectParameter('includesCredits', 'boolean')}
+        and ${buildCondition(credits.foldedName)}
+      order by score desc limit ${MAX_CANDIDATE_COUNT}
+    ) candidates join ${productions} on ${productions.id} = production_id`;
+}
+
+function selectProductionMatches(
+  matcher: SearchMatcher,
+): SQL<{card: CardRow; matchedCredit: Credit | null}[]> {
   const matchJson = selectJsonObject({
-    card: selectCard(sql`ranked.production_id`),
+    card: selectCard(sql`ranked.id`),
     matchedCredit: sql`(
       select ${creditJson} from ${credits}
-      where ${credits.productionId} = ranked.production_id
+      where ${credits.productionId} = ranked.id
         and ${credits.position} = ranked.credit_position
     )`,
   });
   return sql`array(
-    with matches (production_id, score, credit_position) as (
-      select ${productions.id}, ${buildScore(productions.foldedTitle)}, null::integer
-      from ${productions}
-      where ${buildCondition(productions.foldedTitle)}
-      union all
-      select ${productions.id}, ${buildScore(works.foldedTitle)}, null
-      from ${works} join ${productions} on ${productions.workId} = ${works.id}
-      where ${buildCondition(works.foldedTitle)}
-        and ${productions.foldedTitle} <> ${works.foldedTitle}
-      union all (
-        select ${credits.productionId}, ${buildScore(credits.foldedName)} * ${CREDIT_WEIGHT} as score,
-          ${credits.position}
-        from ${credits}
-        where ${sql.placeholder('includesCredits')} and ${buildCondition(credits.foldedName)}
-        order by score desc
-        limit ${MAX_CREDIT_COUNT}
-      )
+    with matches as (
+      (${selectTitleMatches(matcher)} ${KEEP_BEST_PRODUCTIONS})
+      union all (${selectWorkMatches(matcher)} ${KEEP_BEST_PRODUCTIONS})
+      union all (${selectCreditMatches(matcher)})
     ), best_matches as (
-      select distinct on (production_id) * from matches
-      order by production_id, score desc, credit_position
+      select distinct on (id) * from matches
+      order by id, score desc, credit_position
     )
-    select ${matchJson} from (
-      select production_id, credit_position from best_matches
-      join ${productions} on ${productions.id} = production_id
-      join ${venues} on ${venues.id} = ${productions.venueId}
-      order by score desc, ${isCurrent} desc, ${productions.openingDate} desc, production_id
-      limit ${MAX_PRODUCTION_COUNT}
-    ) ranked
+    select ${matchJson}
+    from (select * from best_matches ${KEEP_BEST_PRODUCTIONS}) ranked
   )`;
 }
 

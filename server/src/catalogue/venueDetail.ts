@@ -7,7 +7,6 @@ import {definePreparedQuery} from '../database/preparedQuery';
 import {listUtcOffsets} from '../time/utcOffsets';
 import {venueSummaryJson} from './card';
 import {catalogueErrors} from './errors';
-import {isCurrent} from './isCurrent';
 import {
   listingCardJson,
   toListingCard,
@@ -15,6 +14,9 @@ import {
 } from './listingCard';
 import {getMarketDates} from './marketDates';
 import {productions, venues, works} from './tables';
+
+const venueDate = sql`(${sql.placeholder('marketDates')}::jsonb ->> ${venues.market}::text)::date`;
+const isCurrent = sql`coalesce(${productions.closingDate} >= ${venueDate}, true)`;
 
 const venueDetailJson = selectJsonObject({
   summary: venueSummaryJson,
