@@ -1,5 +1,7 @@
-import type {ListingCard} from '@bambalina/core/catalogue/listing';
+import type {Listing, ListingCard} from '@bambalina/core/catalogue/listing';
+import {MARKETS} from '@bambalina/core/catalogue/markets';
 import type {Card} from '@bambalina/core/catalogue/production';
+import type {VenueDetail} from '@bambalina/core/catalogue/venue';
 import type {UtcOffsets} from '@bambalina/core/time/marketTime';
 import type {QueryClient} from '@tanstack/react-query';
 import {catalogueKeys} from './queryKeys';
@@ -41,4 +43,30 @@ export function findCachedCard(
     fallback ??= card && {card};
   }
   return fallback;
+}
+
+/** Rebuilds a venue from its cards in a cached listing, which have no address. */
+export function findListedVenue(
+  queryClient: QueryClient,
+  venueId: string,
+): VenueDetail | undefined {
+  const listings = MARKETS.flatMap(
+    market =>
+      queryClient.getQueryData<Listing>(catalogueKeys.listing(market)) ?? [],
+  );
+  for (const {items, utcOffsets} of listings) {
+    const productions = items.filter(({venue}) => venue.id === venueId);
+    const venue = productions[0]?.venue;
+    if (venue) {
+      return {
+        ...venue,
+        address: null,
+        lat: null,
+        lng: null,
+        productions,
+        utcOffsets,
+      };
+    }
+  }
+  return undefined;
 }
