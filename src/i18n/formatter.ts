@@ -17,8 +17,6 @@ const DATE_STYLES = {
   weekdayDayMonth: {weekday: 'short', day: 'numeric', month: 'short'},
   /** Saturday 30 January */
   fullWithoutYear: {weekday: 'long', day: 'numeric', month: 'long'},
-  /** Saturday 30 */
-  weekdayDay: {weekday: 'long', day: 'numeric'},
   dayMonth: {day: 'numeric', month: 'short'},
   monthYear: {month: 'long', year: 'numeric'},
   monthShort: {month: 'short'},
