@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget + 2,
+    paddingHorizontal: 6,
     paddingVertical: spacing.xs,
   },
 });

@@ -23,7 +23,7 @@ export function OtherVersions({productionId}: {productionId: string}) {
           <ProductionCard
             production={item}
             width={CARD_WIDTH}
-            subtitle={`${item.versionLabel} · ${item.venue.name}`}
+            subtitle={`${item.versionLabel}\n${item.venue.name}`}
             dateCaption={t(`common.status.${item.status}`)}
           />
         )}
