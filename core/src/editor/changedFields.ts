@@ -1,3 +1,27 @@
+export const EDITABLE_FIELDS = [
+  'name',
+  'market',
+  'area',
+  'address',
+  'lat',
+  'lng',
+  'title',
+  'genres',
+  'workId',
+  'venueId',
+  'versionLabel',
+  'openingDate',
+  'closingDate',
+  'synopsis',
+  'runtimeMin',
+  'ticketUrl',
+  'posterUrl',
+  'credits',
+  'slots',
+  'startsOn',
+  'endsOn',
+] as const;
+
 /** Field values are JSON, and their schemas fix the order of nested keys. */
 export function isSameValue(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);

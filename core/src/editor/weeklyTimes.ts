@@ -1,10 +1,23 @@
-import type {ScheduleSlot} from '../catalogue/scheduleSlot';
+import {z} from 'zod';
+import {weekdaySchema, type ScheduleSlot} from '../catalogue/scheduleSlot';
+import {withMessage} from '../validation/issueMessage';
+import {localTimeSchema} from '../validation/scalars';
 
 /** One curtain time with its weekdays: an eight-show week is usually two of these. */
-export interface WeeklyTime {
-  time: string;
-  weekdays: number[];
-}
+export const weeklyTimeSchema = z.object({
+  time: localTimeSchema,
+  weekdays: z
+    .array(weekdaySchema)
+    .refine(
+      weekdays => weekdays.length > 0,
+      withMessage({
+        en: 'Choose at least one day.',
+        es: 'Elegí al menos un día.',
+      }),
+    ),
+});
+
+export type WeeklyTime = z.output<typeof weeklyTimeSchema>;
 
 function compareSlots(first: ScheduleSlot, second: ScheduleSlot): number {
   return (

@@ -1,7 +1,7 @@
 import type {ScheduleEdit, ScheduleFields} from '@bambalina/core/editor/fields';
 import type {DryRunQuery, Removals} from '@bambalina/core/editor/queries';
 import type {ScheduleRecord} from '@bambalina/core/editor/records';
-import {overlapsRun} from '@bambalina/core/editor/runOverlap';
+import {overlapsRun} from '@bambalina/core/editor/runDates';
 import {addDaysToDate} from '@bambalina/core/time/localDate';
 import {eq} from 'drizzle-orm';
 import {syncPerformances} from '../catalogue/syncPerformances';

@@ -11,3 +11,14 @@ export function overlapsRun(
     (lastDate === null || lastDate >= openingDate)
   );
 }
+
+/** Returns the date of the run that is nearest to `date`. */
+export function clampToRun(
+  {openingDate, closingDate}: RunDates,
+  date: string,
+): string {
+  if (date < openingDate) {
+    return openingDate;
+  }
+  return closingDate !== null && date > closingDate ? closingDate : date;
+}

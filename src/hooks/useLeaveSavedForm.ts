@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {useAppNavigation} from '../navigation/routes';
+import {useToast} from './useToast';
+
+export function useLeaveSavedForm(): () => void {
+  const {t} = useTranslation();
+  const {showToast} = useToast();
+  const navigation = useAppNavigation();
+  return () => {
+    showToast({message: t('editor.saved')});
+    // The editor may have left while the save was in flight.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+}
