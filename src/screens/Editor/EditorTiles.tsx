@@ -6,6 +6,7 @@ import {GhostHeadline} from '../../components/GhostHeadline';
 import {Icon, type IconName} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useModerationCases} from '../../hooks/useModeration';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
@@ -17,6 +18,7 @@ export function EditorTiles({
 }) {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
+  const openCases = useModerationCases('open');
   return (
     <View>
       <GhostHeadline text={t('editor.ghost')} />
@@ -49,6 +51,8 @@ export function EditorTiles({
         <Tile
           icon="flag-outline"
           label={t('editor.reports')}
+          count={openCases.data?.length}
+          hasMore={openCases.hasNextPage}
           onPress={() => navigate('EditorReports')}
         />
         <Tile
@@ -65,10 +69,12 @@ interface TileProps {
   icon: IconName;
   label: string;
   count?: number;
+  /** `count` is a lower bound. */
+  hasMore?: boolean;
   onPress: () => void;
 }
 
-function Tile({icon, label, count, onPress}: TileProps) {
+function Tile({icon, label, count, hasMore, onPress}: TileProps) {
   const {formatNumber} = useFormatter();
   return (
     <Touchable
@@ -80,6 +86,7 @@ function Tile({icon, label, count, onPress}: TileProps) {
         {count !== undefined && (
           <AppText variant="section" color="secondary">
             {formatNumber(count)}
+            {hasMore && '+'}
           </AppText>
         )}
       </View>
