@@ -3,7 +3,7 @@ import {addDaysToDate, getWeekday} from '../time/localDate';
 import {formatMarketTime, type UtcOffsets} from '../time/marketTime';
 import {getLocalDate, LATE_NIGHT_END_TIME} from '../time/startTime';
 
-const WEEKDAY_WINDOW_MS = 14 * DAY_MS;
+export const WEEKDAY_WINDOW_MS = 14 * DAY_MS;
 
 export const RELATIVE_DAYS = ['today', 'tomorrow'] as const;
 

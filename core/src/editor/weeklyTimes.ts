@@ -6,15 +6,13 @@ import {localTimeSchema} from '../validation/scalars';
 /** One curtain time with its weekdays: an eight-show week is usually two of these. */
 export const weeklyTimeSchema = z.object({
   time: localTimeSchema,
-  weekdays: z
-    .array(weekdaySchema)
-    .refine(
-      weekdays => weekdays.length > 0,
-      withMessage({
-        en: 'Choose at least one day.',
-        es: 'Elegí al menos un día.',
-      }),
-    ),
+  weekdays: z.array(weekdaySchema).refine(
+    weekdays => weekdays.length > 0,
+    withMessage({
+      en: 'Choose at least one day.',
+      es: 'Elegí al menos un día.',
+    }),
+  ),
 });
 
 export type WeeklyTime = z.output<typeof weeklyTimeSchema>;

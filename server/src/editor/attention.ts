@@ -1,8 +1,8 @@
+import {WEEKDAY_WINDOW_MS} from '@bambalina/core/catalogue/dayFilter';
 import type {
   AttentionReason,
   CatalogueSummary,
 } from '@bambalina/core/editor/records';
-import {DAY_MS} from '@bambalina/core/time/durations';
 import {count, eq, sql, type SQL} from 'drizzle-orm';
 import {getMarketDates} from '../catalogue/marketDates';
 import {performances, productions, venues, works} from '../catalogue/tables';
@@ -10,8 +10,6 @@ import type {Database} from '../database/connection';
 import {getOnlyRow} from '../database/rows';
 
 // These conditions are for a query that joins `productions` and `venues`.
-
-const PERFORMANCE_WINDOW_MS = 14 * DAY_MS;
 
 function selectVenueToday(now: number): SQL<string> {
   return sql`(${JSON.stringify(getMarketDates(now))}::jsonb ->> ${venues.market}::text)::date`;
@@ -31,7 +29,7 @@ export function buildAttentionConditions(
       and not exists (
         select from ${performances}
         where ${performances.productionId} = ${productions.id}
-          and ${performances.startsAt} between ${new Date(now)} and ${new Date(now + PERFORMANCE_WINDOW_MS)}
+          and ${performances.startsAt} between ${new Date(now)} and ${new Date(now + WEEKDAY_WINDOW_MS)}
           and not ${performances.cancelled}
       ))`,
     noTicketLink: sql`(${isCurrent} and ${productions.ticketUrl} is null)`,

@@ -24,8 +24,8 @@ export const editor = defineStrings({
     noRecords: 'Nothing found. Try another search, or add it.',
     searchForMore: 'Search to find the rest.',
     fromDate: 'From {{date}}',
-    productionCount_one: '{{count, number}} production',
-    productionCount_other: '{{count, number}} productions',
+    productionCount_one: '{{count, number}}\u00A0production',
+    productionCount_other: '{{count, number}}\u00A0productions',
     attention: {
       title: 'Needs attention',
       noPerformances: 'No performance in 14 days',
@@ -109,8 +109,8 @@ export const editor = defineStrings({
     noRecords: 'No hay resultados. Probá otra búsqueda o agregá lo que falta.',
     searchForMore: 'Buscá para encontrar el resto.',
     fromDate: 'Desde el {{date}}',
-    productionCount_one: '{{count, number}} producción',
-    productionCount_other: '{{count, number}} producciones',
+    productionCount_one: '{{count, number}}\u00A0producción',
+    productionCount_other: '{{count, number}}\u00A0producciones',
     attention: {
       title: 'Para revisar',
       noPerformances: 'Sin funciones en 14 días',

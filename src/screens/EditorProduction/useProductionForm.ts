@@ -82,7 +82,9 @@ export function useProductionForm({
       if (!original) {
         const {id} = await writeCatalogue('createProduction', {body: fields});
         showToast({message: t('editor.saved')});
-        navigation.replace('EditorPerformances', {productionId: id});
+        if (navigation.isFocused()) {
+          navigation.replace('EditorPerformances', {productionId: id});
+        }
       } else if (await updateProduction(original, fields)) {
         leaveSavedForm();
       }

@@ -29,8 +29,10 @@ function AddPerformancesForm({production}: {production: ProductionRecord}) {
   const [isWeekly, setIsWeekly] = useState(true);
   const {form: scheduleForm} = useScheduleForm(production);
   const performanceForm = usePerformanceForm(production);
+  const activeForm = isWeekly ? scheduleForm : performanceForm;
+  const isDirty = scheduleForm.isDirty || performanceForm.isDirty;
   return (
-    <FormBody form={isWeekly ? scheduleForm : performanceForm}>
+    <FormBody form={{...activeForm, isDirty}}>
       <ProductionBanner production={production} />
       <SegmentedControl
         label={t('editor.performances.frequency')}

@@ -1,5 +1,6 @@
 import {toggleItem} from '@bambalina/core/editor/toggleItem';
 import type {WeeklyTime} from '@bambalina/core/editor/weeklyTimes';
+import {WEEKDAYS} from '@bambalina/core/time/localDate';
 import {LATE_NIGHT_END_TIME} from '@bambalina/core/time/startTime';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -11,8 +12,6 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {ScheduleFormState} from './useScheduleForm';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface WeeklyTimeFieldProps {
   form: ScheduleFormState;
