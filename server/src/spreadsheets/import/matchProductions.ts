@@ -1,4 +1,4 @@
-import {overlapsRun} from '@bambalina/core/editor/runOverlap';
+import {overlapsRun} from '@bambalina/core/editor/runDates';
 import {foldText} from '@bambalina/core/text/foldText';
 import {sql} from 'drizzle-orm';
 import {productions} from '../../catalogue/tables';
