@@ -1,16 +1,24 @@
 import {build} from 'esbuild';
 import {readFile, rm} from 'node:fs/promises';
+import {parseArgs} from 'node:util';
 
 const {dependencies} = JSON.parse(await readFile('package.json', 'utf8'));
 
-await rm('dist', {recursive: true, force: true});
+const {values: options} = parseArgs({
+  options: {
+    main: {type: 'string', default: 'src/main.ts'},
+    outdir: {type: 'string', default: 'dist'},
+  },
+});
+
+await rm(options.outdir, {recursive: true, force: true});
 await build({
   entryPoints: {
-    main: 'src/main.ts',
+    main: options.main,
     admin: 'src/admin/main.ts',
     xlsxWorker: 'src/spreadsheets/table/xlsxWorker.js',
   },
-  outdir: 'dist',
+  outdir: options.outdir,
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -48,7 +48,7 @@ export async function getCurrentUser(
   return user;
 }
 
-function foldUserName({displayName, handle}: ProfileFields): string {
+export function foldUserName({displayName, handle}: ProfileFields): string {
   return foldText(`${displayName} ${handle}`);
 }
 

@@ -9,6 +9,10 @@ import {images} from './tables';
 
 const COLUMNS_BY_SIZE = {list: images.listBytes, full: images.fullBytes};
 
+export function computeImageId(bytes: Buffer): string {
+  return hash('sha256', bytes);
+}
+
 /** The one path of every uploaded image. Returns the image's id. */
 export async function storeImage(
   {db, clock}: ServerContext,
@@ -16,7 +20,7 @@ export async function storeImage(
   kind: ImageKind,
 ): Promise<string> {
   const encoded = await encodeImage(bytes, kind);
-  const id = hash('sha256', encoded.fullBytes);
+  const id = computeImageId(encoded.fullBytes);
   const createdAt = new Date(clock.now());
   await db
     .insert(images)
