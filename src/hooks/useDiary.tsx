@@ -23,6 +23,7 @@ import {
   type Diary,
   type DiaryItem,
 } from '../services/diaryOverlay';
+import {useNow} from './useNow';
 import {useServices} from './useServices';
 import {useUserId} from './useSession';
 import {useToast} from './useToast';
@@ -68,7 +69,8 @@ export function useSeenEntries(): SeenEntry[] {
 
 export function useWatchlist(): SavedProduction[] {
   const diary = useDiary();
-  return useMemo(() => listSavedProductions(diary), [diary]);
+  const now = useNow();
+  return useMemo(() => listSavedProductions(diary, now), [diary, now]);
 }
 
 /** Returns a function that queues changes and resolves to whether they were stored. */

@@ -1,7 +1,11 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import type {Visit} from '@bambalina/core/diary/entry';
 import {getSeenOn, listShownVisits} from '@bambalina/core/diary/visits';
-import {sortWatchlist} from '@bambalina/core/diary/watchlist';
+import {
+  sortWatchlist,
+  summarizeRun,
+  type RunSummary,
+} from '@bambalina/core/diary/watchlist';
 import type {Diary} from './diaryOverlay';
 
 export interface SeenEntry {
@@ -13,7 +17,7 @@ export interface SeenEntry {
   isPending: boolean;
 }
 
-export interface SavedProduction {
+export interface SavedProduction extends RunSummary {
   production: Card;
   addedAt: number;
   isPending: boolean;
@@ -30,12 +34,20 @@ export function listSeenEntries(diary: Diary): SeenEntry[] {
   });
 }
 
-export function listSavedProductions(diary: Diary): SavedProduction[] {
+export function listSavedProductions(
+  diary: Diary,
+  now: number,
+): SavedProduction[] {
   return sortWatchlist(
     [...diary.values()].flatMap(({production, watchlistAddedAt, isPending}) =>
       watchlistAddedAt === null
         ? []
-        : {production, addedAt: watchlistAddedAt, isPending},
+        : {
+            production,
+            addedAt: watchlistAddedAt,
+            isPending,
+            ...summarizeRun(production, now),
+          },
     ),
   );
 }

@@ -1,5 +1,6 @@
 import type {Market} from '../catalogue/markets';
 import type {Card} from '../catalogue/production';
+import {getMonth} from '../time/month';
 import type {Visit} from './entry';
 import {compareSeenDates} from './visits';
 
@@ -76,7 +77,7 @@ export function groupVisitsByMonth<Entry>(
   const items: (MonthHeading | SeenVisit<Entry>)[] = [];
   let heading: MonthHeading | undefined;
   for (const item of sortedVisits) {
-    const month = item.visit.seenOn?.slice(0, 7) ?? null;
+    const month = item.visit.seenOn && getMonth(item.visit.seenOn);
     if (heading?.month !== month) {
       heading = {month, visitCount: 0};
       items.push(heading);

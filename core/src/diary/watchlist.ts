@@ -1,27 +1,45 @@
-import type {Card} from '../catalogue/production';
-import {countDaysBetween} from '../time/localDate';
+import {hasDetail, type Card} from '../catalogue/production';
+import {getProductionStatus, type ProductionStatus} from '../catalogue/status';
+import {countDaysBetween, formatLocalDate} from '../time/localDate';
+import {formatMarketTime} from '../time/marketTime';
+import {getLocalDate} from '../time/startTime';
 
 const LAST_CHANCE_DAY_COUNT = 14;
 
-export function isLastChance(
-  {status, closingDate}: Card,
-  today: string,
-): boolean {
-  return (
-    status !== 'closed' &&
-    closingDate !== null &&
-    countDaysBetween(today, closingDate) <= LAST_CHANCE_DAY_COUNT
-  );
+export interface RunSummary {
+  status: ProductionStatus;
+  isLastChance: boolean;
+  nextStartTime: string | null;
+}
+
+/** Derived from `now`, because a stored production may be days old. */
+export function summarizeRun(production: Card, now: number): RunSummary {
+  const detail = hasDetail(production) ? production : undefined;
+  const today = detail
+    ? getLocalDate(formatMarketTime(now, detail.utcOffsets))
+    : formatLocalDate(now);
+  const status = getProductionStatus(production, today);
+  if (status === 'closed') {
+    return {status, isLastChance: false, nextStartTime: null};
+  }
+  const {closingDate} = production;
+  return {
+    status,
+    isLastChance:
+      closingDate !== null &&
+      countDaysBetween(today, closingDate) <= LAST_CHANCE_DAY_COUNT,
+    nextStartTime:
+      detail?.upcomingStartTimes.find(time => Date.parse(time) >= now) ?? null,
+  };
 }
 
 /** Latest added first, with closed productions last. */
-export function sortWatchlist<Item extends {production: Card; addedAt: number}>(
-  items: Item[],
-): Item[] {
-  const isClosed = (item: Item) => item.production.status === 'closed';
+export function sortWatchlist<
+  Item extends {status: ProductionStatus; addedAt: number},
+>(items: Item[]): Item[] {
   return [...items].sort(
     (left, right) =>
-      Number(isClosed(left)) - Number(isClosed(right)) ||
+      Number(left.status === 'closed') - Number(right.status === 'closed') ||
       right.addedAt - left.addedAt,
   );
 }

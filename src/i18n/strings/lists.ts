@@ -56,11 +56,11 @@ export const lists = defineStrings({
     filters: {
       year: 'Año',
       allYears: 'Todos los años',
-      market: 'Circuito',
-      allMarkets: 'Todos los circuitos',
+      market: 'Cartelera',
+      allMarkets: 'Todas las carteleras',
       emptyGhost: 'Sala vacía',
       empty: 'Ninguna obra coincide con estos filtros',
-      clear: 'Limpiar filtros',
+      clear: 'Borrar filtros',
     },
     watchlist: {
       count_one: '{{count, number}} obra',

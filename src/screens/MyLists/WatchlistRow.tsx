@@ -1,26 +1,19 @@
-import {hasDetail, type Card} from '@bambalina/core/catalogue/production';
-import {isLastChance} from '@bambalina/core/diary/watchlist';
-import {formatLocalDate} from '@bambalina/core/time/localDate';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {useChangeDiary} from '../../hooks/useDiary';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useToast} from '../../hooks/useToast';
+import type {SavedProduction} from '../../services/diaryLists';
 import {DiaryRow} from './DiaryRow';
 import {SwipeToRemove} from './SwipeToRemove';
 
-interface WatchlistRowProps {
-  production: Card;
-  isPending: boolean;
-  now: number;
-}
-
-export function WatchlistRow({production, isPending, now}: WatchlistRowProps) {
+export function WatchlistRow({item}: {item: SavedProduction}) {
   const {t} = useTranslation();
   const {formatDate, formatStartTime} = useFormatter();
   const changeDiary = useChangeDiary();
   const {showToast} = useToast();
-  const {title, status, openingDate, closingDate} = production;
+  const {production, status, nextStartTime, isLastChance, isPending} = item;
+  const {title, openingDate, closingDate} = production;
 
   async function removeProduction() {
     if (await changeDiary(production, {kind: 'removeFromWatchlist'})) {
@@ -35,11 +28,7 @@ export function WatchlistRow({production, isPending, now}: WatchlistRowProps) {
   }
 
   function describeSchedule(): string {
-    const startTimes = hasDetail(production)
-      ? production.upcomingStartTimes
-      : [];
-    const nextStartTime = startTimes.find(time => Date.parse(time) >= now);
-    if (nextStartTime && status !== 'closed') {
+    if (nextStartTime) {
       return t('lists.watchlist.next', {
         start: formatStartTime(nextStartTime, 'weekdayDayMonth'),
       });
@@ -68,7 +57,7 @@ export function WatchlistRow({production, isPending, now}: WatchlistRowProps) {
           <AppText variant="caption" color="muted">
             {describeSchedule()}
           </AppText>
-          {closingDate && isLastChance(production, formatLocalDate(now)) && (
+          {isLastChance && closingDate !== null && (
             <AppText variant="caption" color="warning" bold>
               {t('lists.watchlist.lastChance', {
                 date: formatDate(closingDate, 'dayMonth'),

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {useWatchlist} from '../../hooks/useDiary';
-import {useNow} from '../../hooks/useNow';
 import {useAppNavigation} from '../../navigation/routes';
 import {BrowsePrompt} from './BrowsePrompt';
 import {DiaryList} from './DiaryList';
@@ -12,17 +11,10 @@ export function WatchlistSegment() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const watchlist = useWatchlist();
-  const now = useNow();
   return (
     <DiaryList
       data={watchlist}
-      renderItem={({item}) => (
-        <WatchlistRow
-          production={item.production}
-          isPending={item.isPending}
-          now={now}
-        />
-      )}
+      renderItem={({item}) => <WatchlistRow item={item} />}
       keyExtractor={({production}) => production.id}
       ListHeaderComponent={
         watchlist.length > 0 ? (
