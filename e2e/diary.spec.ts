@@ -9,6 +9,7 @@ import {expect, test} from './support/fixtures';
 
 let user, production, logPath, detailPath;
 
+// Requesting the page first empties the database.
 test.beforeEach(async ({server, page: _page}) => {
   [user, production] = await Promise.all([
     server.createUser(),

@@ -6,6 +6,7 @@ import {dragElement} from './support/gestures';
 
 let user, hamlet;
 
+// Requesting the page first empties the database.
 test.beforeEach(async ({server, page: _page}) => {
   [user, hamlet] = await Promise.all([
     server.createUser(),

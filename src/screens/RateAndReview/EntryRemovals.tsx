@@ -1,8 +1,6 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import type {EntryValues} from '@bambalina/core/diary/change';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
 import {RemovalButton} from '../../components/diary/RemovalButton';
 import {RemoveEntryButton} from '../../components/diary/RemoveEntryButton';
 import {useChangeDiary} from '../../hooks/useDiary';
@@ -25,7 +23,6 @@ export function EntryRemovals({
   form,
   onEntryRemoved,
 }: EntryRemovalsProps) {
-  const {t} = useTranslation();
   const changeDiary = useChangeDiary();
 
   async function deleteText() {
@@ -36,22 +33,10 @@ export function EntryRemovals({
     });
   }
 
-  async function clearRating() {
-    form.editFields({score: undefined});
-    await changeDiary(production, {kind: 'saveEntry', fields: {score: null}});
-  }
-
   return (
     <View style={styles.actions}>
       {entry.reviewText !== null && (
         <RemovalButton removal="deleteText" onConfirm={deleteText} />
-      )}
-      {entry.score !== null && (
-        <Button
-          variant="danger"
-          label={t('diary.clearRating')}
-          onPress={clearRating}
-        />
       )}
       <RemoveEntryButton
         userId={userId}

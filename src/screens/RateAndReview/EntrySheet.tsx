@@ -10,7 +10,7 @@ import {DraftFormSheet} from '../../components/diary/DraftFormSheet';
 import {SeenDateField} from '../../components/diary/SeenDateField';
 import {SwitchRow} from '../../components/SwitchRow';
 import {TextField} from '../../components/TextField';
-import {useDiaryItem} from '../../hooks/useDiary';
+import {useChangeDiary, useDiaryItem} from '../../hooks/useDiary';
 import {useDraftForm} from '../../hooks/useDraftForm';
 import {useNow} from '../../hooks/useNow';
 import {EntryRemovals} from './EntryRemovals';
@@ -25,6 +25,7 @@ export function EntrySheet({
 }: DiarySheetProps) {
   const {t} = useTranslation();
   const today = formatLocalDate(useNow());
+  const changeDiary = useChangeDiary();
   const item = useDiaryItem(production.id);
   const entry = item?.entry ?? null;
   const form = useDraftForm({
@@ -42,12 +43,20 @@ export function EntrySheet({
   };
   const text = values.reviewText ?? '';
 
+  async function clearRating() {
+    form.editFields({score: undefined});
+    if (entry?.score) {
+      await changeDiary(production, {kind: 'saveEntry', fields: {score: null}});
+    }
+  }
+
   return (
     <DraftFormSheet title={title} form={form} onClose={onClose}>
       <ScoreHeader production={production} score={values.score} />
       <ScoreSelector
         value={values.score}
         onChange={score => form.editFields({score})}
+        onClear={clearRating}
       />
       <SeenDateField
         value={values.seenOn}

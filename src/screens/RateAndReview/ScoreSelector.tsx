@@ -2,6 +2,7 @@ import {SCORES} from '@bambalina/core/diary/fields';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
 import {Touchable} from '../../components/Touchable';
 import {colors, glass, radii, sizes, spacing} from '../../styles/theme';
@@ -9,13 +10,25 @@ import {colors, glass, radii, sizes, spacing} from '../../styles/theme';
 interface ScoreSelectorProps {
   value: number | null;
   onChange: (score: number) => void;
+  onClear: () => void;
 }
 
-export function ScoreSelector({value, onChange}: ScoreSelectorProps) {
+export function ScoreSelector({value, onChange, onClear}: ScoreSelectorProps) {
   const {t} = useTranslation();
   const label = t('diary.yourScore');
   return (
-    <Field label={label}>
+    <Field
+      label={label}
+      labelAccessory={
+        value !== null && (
+          <Button
+            variant="link"
+            label={t('diary.clearRating')}
+            onPress={onClear}
+            style={styles.clearButton}
+          />
+        )
+      }>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {SCORES.map(score => (
           <Touchable
@@ -37,6 +50,13 @@ export function ScoreSelector({value, onChange}: ScoreSelectorProps) {
 }
 
 const styles = StyleSheet.create({
+  // Overlaps the gaps around the label, so the tiles stay put when it appears.
+  clearButton: {
+    marginTop: -spacing.lg,
+    marginBottom: -spacing.xs,
+    paddingTop: 20,
+    paddingHorizontal: 0,
+  },
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {
     ...glass,
