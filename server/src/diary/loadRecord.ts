@@ -1,5 +1,6 @@
 import type {Market} from '@bambalina/core/catalogue/markets';
-import {EMPTY_RECORD, type DiaryRecord} from '@bambalina/core/diary/mergeWrite';
+import {inferClocks} from '@bambalina/core/diary/inferClocks';
+import type {DiaryRecord} from '@bambalina/core/diary/mergeWrite';
 import {sortVisits} from '@bambalina/core/diary/visits';
 import {and, eq, sql, type Column} from 'drizzle-orm';
 import {catalogueErrors} from '../catalogue/errors';
@@ -31,7 +32,7 @@ const recordQuery = definePreparedQuery(db =>
   db
     .select({
       market: venues.market,
-      entryId: logEntries.id,
+      entryCreatedAt: logEntries.createdAt,
       score: logEntries.score,
       reviewText: logEntries.reviewText,
       hasSpoilers: logEntries.hasSpoilers,
@@ -63,11 +64,10 @@ export async function loadRecord(
     visits: sortVisits(row.visits),
   };
   const state = {
-    entry: row.entryId === null ? null : entry,
+    entry: row.entryCreatedAt === null ? null : entry,
     watchlistAddedAt: row.watchlistAddedAt?.getTime() ?? null,
   };
-  return {
-    record: {state, clocks: row.clocks ?? EMPTY_RECORD.clocks},
-    market: row.market,
-  };
+  const clocks =
+    row.clocks ?? inferClocks(state, row.entryCreatedAt?.getTime() ?? 0);
+  return {record: {state, clocks}, market: row.market};
 }

@@ -92,3 +92,23 @@ describe('the watchlist', () => {
     expect(await listWatchlistIds()).toEqual([]);
   });
 });
+
+describe('rows that were inserted without clocks', () => {
+  const fields = {score: 8, reviewText: 'Great', seenOn: '2026-12-20'};
+
+  beforeEach(async () => {
+    await user.put(logPath, {...fields, changedAt: EARLIER});
+    await user.put(watchlistPath, {changedAt: LATER});
+    await server.query('delete from diary_clocks');
+  });
+
+  test('keep the entry through a watchlist write', async () => {
+    expect((await user.delete(watchlistPath)).body.entry).toMatchObject(fields);
+  });
+
+  test('keep the date and the watchlist through a new score', async () => {
+    const {body} = await user.put(logPath, {score: 9});
+    expect(body.entry).toMatchObject({...fields, score: 9});
+    expect(await listWatchlistIds()).toEqual([production.id]);
+  });
+});
