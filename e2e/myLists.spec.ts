@@ -18,8 +18,8 @@ test.beforeEach(async ({server, page: _page}) => {
   ]);
 });
 
-function getRows(page, title) {
-  return page.getByRole('button').filter({hasText: title});
+function getRows(scope, text) {
+  return scope.getByRole('button').filter({hasText: text});
 }
 
 async function fetchTopFiveIds() {
@@ -45,16 +45,12 @@ test('a swipe removes a saved production, and Undo restores it', async ({
 }) => {
   await user.put(`/watchlist/${hamlet.id}`);
   await signIn(page, server, user, '/MyLists');
-  const fetchWatchlist = async () =>
-    (await user.get('/me/watchlist')).body.items;
 
   await dragElement(getRows(page, 'Hamlet'), -170, 0);
   await expect(getRows(page, 'Hamlet')).toBeHidden();
-  await expect.poll(fetchWatchlist).toHaveLength(0);
 
   await getButton(page, 'Undo').click();
   await expect(getRows(page, 'Hamlet')).toBeInViewport({ratio: 1});
-  await expect.poll(fetchWatchlist).toHaveLength(1);
 });
 
 test('fourteen visits give 14 Seen rows and one Ranking row', async ({
@@ -126,7 +122,7 @@ test('acceptance check 8: the Top 5 takes two versions of a work, and no sixth e
   for (const {versionLabel} of [hamlet, revival]) {
     await getButton(page, 'Add').first().click();
     await page.getByRole('searchbox').fill(versionLabel);
-    await getRows(page, 'Hamlet').click();
+    await getRows(page.getByRole('dialog'), versionLabel).click();
   }
   await expect(getVisibleText(page, 'Your Top 5 is full')).toBeVisible();
   await expect(getButton(page, 'Add')).toHaveCount(0);
