@@ -19,7 +19,6 @@ const DATE_STYLES = {
   fullWithoutYear: {weekday: 'long', day: 'numeric', month: 'long'},
   dayMonth: {day: 'numeric', month: 'short'},
   monthYear: {month: 'long', year: 'numeric'},
-  monthShort: {month: 'short'},
   monthNarrow: {month: 'narrow'},
   weekday: {weekday: 'long'},
   weekdayShort: {weekday: 'short'},

@@ -11,7 +11,7 @@ export const editorErrors = {
   }),
   duplicateVenue: defineError(409, 'duplicate_venue', {
     en: 'This market already has a venue with that name.',
-    es: 'Esta cartelera ya tiene un teatro con ese nombre.',
+    es: 'Este circuito ya tiene un teatro con ese nombre.',
   }),
   duplicatePerformance: defineError(409, 'duplicate_performance', {
     en: 'There is already a performance at that time.',

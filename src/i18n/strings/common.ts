@@ -24,7 +24,7 @@ export const common = defineStrings({
     invalidValue: 'Check this value.',
     failedGhost: 'Interval',
     storageFailed:
-      'That change couldn’t be saved on this phone. Free some space and try again.',
+      'That change couldn’t be saved on this phone. Free up some space and try again.',
     pending: 'Waiting to sync',
     score: '{{score}} out of 10',
     ratingCount_one: '{{count, number}} rating',

@@ -71,7 +71,7 @@ export const diary = defineStrings({
     discardDraft: 'Descartar',
     clearRating: 'Quitar puntaje',
     deleteText: {
-      action: 'Borrar la reseña',
+      action: 'Borrar el texto',
       title: '¿Borrar tu reseña?',
       message: 'Solo se borra el texto. Tu puntaje queda.',
       confirm: 'Borrar',

@@ -39,7 +39,7 @@ export const editor = defineStrings({
       changedFields: 'While you were editing, someone changed: {{fields}}.',
       saved: 'While you were editing, someone saved this record.',
       message:
-        'You can save on top: the fields you changed take your values, and the rest keep theirs.',
+        'You can save on top: your changes replace theirs only in the fields you edited.',
       confirm: 'Save my changes on top',
     },
     venues: {
@@ -104,7 +104,7 @@ export const editor = defineStrings({
     deleteMessage: '“{{name}}” se va a eliminar para siempre.',
     checkFields: 'Todavía no se guardó: revisá los campos marcados.',
     likelyDuplicate: 'Puede que ya esté en el catálogo',
-    allMarkets: 'Todas las carteleras',
+    allMarkets: 'Todos los circuitos',
     emptyGhost: 'Vacío',
     noRecords: 'No hay resultados. Probá otra búsqueda o agregá lo que falta.',
     searchForMore: 'Buscá para encontrar el resto.',
@@ -124,7 +124,7 @@ export const editor = defineStrings({
       changedFields: 'Mientras editabas, alguien cambió: {{fields}}.',
       saved: 'Mientras editabas, alguien guardó este registro.',
       message:
-        'Podés guardar encima: los campos que cambiaste quedan con tus valores, y el resto, con los suyos.',
+        'Podés guardar encima: tus cambios reemplazan los suyos solo en los campos que editaste.',
       confirm: 'Guardar mis cambios encima',
     },
     venues: {

@@ -29,7 +29,7 @@ export const editorFields = defineStrings({
   },
   es: {
     name: 'Nombre',
-    market: 'Cartelera',
+    market: 'Circuito',
     area: 'Zona',
     address: 'Dirección',
     lat: 'Latitud',

@@ -34,7 +34,7 @@ export const editorPerformances = defineStrings({
     },
     removals: {
       title: 'Remove performances?',
-      message_one: 'This removes the performance of {{first}}.',
+      message_one: 'This removes the performance on {{first}}.',
       message_other:
         'This removes {{count, number}} performances, from {{first}} to {{last}}.',
       none: 'This removes no performances.',
@@ -54,7 +54,7 @@ export const editorPerformances = defineStrings({
       once: 'Una vez',
       localTimes: 'Hora local: {{market}}',
       cancel: 'Suspender',
-      restore: 'Reponer',
+      restore: 'Restablecer',
       cancelled: 'Suspendida',
       single: 'Función única',
       closeOrExtend: 'Adelantar el cierre o extender',

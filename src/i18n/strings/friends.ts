@@ -31,11 +31,11 @@ export const friends = defineStrings({
     lists: 'Seguidores y seguidos',
     empty: {
       followers: 'Todavía no hay seguidores.',
-      following: 'Todavía no hay personas seguidas.',
+      following: 'Todavía no hay seguidos.',
     },
     search: {
       title: 'Buscar personas',
-      action: 'Encontrar amigos',
+      action: 'Encontrar personas',
       label: 'Nombre o usuario',
       prompt: 'Encontrá a tus compañeros de teatro por nombre o usuario.',
       empty:

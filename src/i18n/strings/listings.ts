@@ -30,7 +30,7 @@ export const listings = defineStrings({
     refresh: 'Refresh',
   },
   es: {
-    market: 'Cartelera',
+    market: 'Circuito',
     ghost: 'En escena',
     days: {today: 'Hoy', tomorrow: 'Mañana'},
     area: 'Zona',

@@ -40,8 +40,8 @@ export const lists = defineStrings({
     },
     ranking: {
       ghost: 'Your best',
-      count_one: '{{count, number}} production',
-      count_other: '{{count, number}} productions',
+      count_one: '{{count, number}} show',
+      count_other: '{{count, number}} shows',
       order: 'By score, then most recent',
       seenOn: 'Seen {{date}}',
       empty: 'Rate the shows you’ve seen to build your ranking.',
@@ -56,8 +56,8 @@ export const lists = defineStrings({
     filters: {
       year: 'Año',
       allYears: 'Todos los años',
-      market: 'Cartelera',
-      allMarkets: 'Todas las carteleras',
+      market: 'Circuito',
+      allMarkets: 'Todos los circuitos',
       emptyGhost: 'Sala vacía',
       empty: 'Ninguna obra coincide con estos filtros',
       clear: 'Borrar filtros',
@@ -87,8 +87,8 @@ export const lists = defineStrings({
     },
     ranking: {
       ghost: 'Tu podio',
-      count_one: '{{count, number}} producción',
-      count_other: '{{count, number}} producciones',
+      count_one: '{{count, number}} obra',
+      count_other: '{{count, number}} obras',
       order: 'Por puntaje y fecha',
       seenOn: 'Vista el {{date}}',
       empty: 'Puntuá las obras que viste para armar tu ranking.',

@@ -38,14 +38,15 @@ export const notifications = defineStrings({
     reviewGone: 'Esa reseña ya no está disponible.',
     ghost: 'Aplausos',
     empty: 'Acá vas a ver quién te sigue y a quién le gustan tus reseñas',
-    findPeople: 'Buscar gente',
+    findPeople: 'Buscar personas',
     guest:
       'Iniciá sesión para ver quién te sigue y a quién le gustan tus reseñas',
     channelName: 'Seguidores y me gusta',
     permission: {
       undetermined: {
         label: 'Activar notificaciones',
-        description: 'Enterate cuando alguien te sigue o le gusta tu reseña.',
+        description:
+          'Enterate cuando alguien te siga o le dé me gusta a una reseña tuya.',
       },
       denied: {
         label: 'Las notificaciones están desactivadas',

@@ -68,7 +68,7 @@ export const share = defineStrings({
       best: 'Lo mejor del año',
       genre: 'Género más visto',
       venue: 'Teatro más visitado',
-      empty: 'No tenés funciones en ese año.',
+      empty: 'No tenés visitas en ese año.',
     },
   },
 });

@@ -38,7 +38,7 @@ export function OwnProfile({user}: {user: PublicUser}) {
       <OwnTopFive userId={user.id} />
       <ListRow
         icon="chart-box-outline"
-        label={t('profile.yearInReview')}
+        label={t('year.title')}
         onPress={() => navigation.navigate('YearInReview')}
         style={layout.card}
       />
