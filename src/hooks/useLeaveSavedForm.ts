@@ -8,9 +8,6 @@ export function useLeaveSavedForm(): () => void {
   const navigation = useAppNavigation();
   return () => {
     showToast({message: t('editor.saved')});
-    // The editor may have left while the save was in flight.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   };
 }

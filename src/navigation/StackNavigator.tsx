@@ -23,6 +23,7 @@ import {UserLogScreen} from '../screens/UserLog/UserLogScreen';
 import {VenueScreen} from '../screens/Venue/VenueScreen';
 import {YearInReviewScreen} from '../screens/YearInReview/YearInReviewScreen';
 import {editorScreens} from './editorScreens';
+import {ignoreStaleActions} from './ignoreStaleActions';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
@@ -30,7 +31,9 @@ import {TabNavigator} from './TabNavigator';
 export function StackNavigator() {
   const user = useCurrentUser();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenOptions={{headerShown: false}}
+      UNSTABLE_router={ignoreStaleActions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Production" component={ProductionScreen} />
       <Stack.Screen name="Venue" component={VenueScreen} />

@@ -46,9 +46,7 @@ export function ReportReviewScreen({
     async onSubmit(reason) {
       await reportReview(route.params.reviewId, reason);
       showToast({message: t('moderation.report.sent')});
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      navigation.goBack();
     },
   });
   const categoryOptions = CATEGORIES.map(category => {
