@@ -15,8 +15,11 @@ export function createSession(
   }: {
     hasExpired: boolean;
   }): Promise<void> {
-    await stores.session.setState({user: null, token: null, hasExpired});
+    // An Undo on screen belongs to the user who is leaving.
+    stores.toast.setState({toast: null});
+    // In parallel, so that a failed storage write cannot leave the token behind.
     await Promise.all([
+      stores.session.setState({user: null, token: null, hasExpired}),
       keystore.removeToken(),
       queryCache.removeViewerQueries(),
     ]);
