@@ -1,6 +1,15 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {AppText} from './AppText';
 
 export function ErrorText({message}: {message: string | undefined}) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }

@@ -23,6 +23,8 @@ export function TextField({
         keyboardAppearance="dark"
         placeholderTextColor={textColors.muted}
         selectionColor={textColors.link}
+        // iOS keeps a multiline caret above the keyboard only if the parent scrolls.
+        scrollEnabled={false}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -47,7 +49,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: {minHeight: 96, maxHeight: 200, textAlignVertical: 'top'},
+  multiline: {minHeight: 96, textAlignVertical: 'top'},
   focused: {borderColor: textColors.link},
   invalid: {borderColor: colors.rose},
 });

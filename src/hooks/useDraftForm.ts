@@ -1,13 +1,10 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import type {DiaryChange} from '@bambalina/core/diary/change';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {findDraft, saveDraft, type DraftFields} from '../store/draftStore';
-import {useChangeDiary} from './useDiary';
 import {useForm} from './useForm';
 import {useServices} from './useServices';
-import {useToast} from './useToast';
 
 interface DraftFormOptions {
   userId: string;
@@ -30,18 +27,18 @@ export function useDraftForm({
   buildChanges,
   onSaved,
 }: DraftFormOptions) {
-  const {t} = useTranslation();
-  const {drafts} = useServices().stores;
-  const {showToast} = useToast();
-  const changeDiary = useChangeDiary();
+  const {stores, writeQueue} = useServices();
+  const {drafts} = stores;
+  const [hasDraftFailed, setHasDraftFailed] = useState(false);
   const key = {userId, productionId: production.id, visitId};
   const [restoredEdits, setRestoredEdits] = useState(
     () => findDraft(drafts, key)?.fields,
   );
 
   function storeEdits(fields: DraftFields): void {
-    saveDraft(drafts, {...key, fields}).catch(() =>
-      showToast({message: t('common.storageFailed')}),
+    saveDraft(drafts, {...key, fields}).then(
+      () => setHasDraftFailed(false),
+      () => setHasDraftFailed(true),
     );
   }
 
@@ -49,10 +46,9 @@ export function useDraftForm({
     schema,
     initialValues: restoredEdits ?? {},
     async onSubmit(edits) {
-      if (await changeDiary(production, ...buildChanges(edits))) {
-        storeEdits({});
-        onSaved();
-      }
+      await writeQueue.enqueue(production, ...buildChanges(edits));
+      storeEdits({});
+      onSaved();
     },
   });
 
@@ -73,6 +69,7 @@ export function useDraftForm({
   return {
     edits: form.values,
     isRestored: restoredEdits !== undefined,
+    hasStorageFailed: hasDraftFailed || form.submitError !== undefined,
     getError: form.getError,
     submit: form.submit,
     editFields,

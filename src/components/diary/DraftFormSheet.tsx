@@ -5,6 +5,7 @@ import {layout} from '../../styles/layout';
 import {colors, radii} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
+import {ErrorText} from '../ErrorText';
 import {SheetFrame, type SheetFrameProps} from '../SheetFrame';
 
 export function DraftFormSheet({
@@ -17,11 +18,16 @@ export function DraftFormSheet({
     <SheetFrame
       {...frameProps}
       footer={
-        <Button
-          variant="primary"
-          label={t('common.save')}
-          onPress={form.submit}
-        />
+        <>
+          {form.hasStorageFailed && (
+            <ErrorText message={t('common.storageFailed')} />
+          )}
+          <Button
+            variant="primary"
+            label={t('common.save')}
+            onPress={form.submit}
+          />
+        </>
       }>
       {form.isRestored && (
         <View style={[layout.row, styles.notice]}>

@@ -5,6 +5,7 @@ import {ErrorText} from '../../components/ErrorText';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useDevice} from '../../device/DeviceContext';
 import {useServices} from '../../hooks/useServices';
+import {useToast} from '../../hooks/useToast';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import {ScaledCardFrame} from './ScaledCardFrame';
@@ -65,6 +66,7 @@ export function StoryPreview({
 function PermissionNotice() {
   const {t} = useTranslation();
   const {links} = useDevice();
+  const {showError} = useToast();
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
@@ -73,7 +75,7 @@ function PermissionNotice() {
       <Button
         variant="link"
         label={t('share.openSettings')}
-        onPress={() => void links.openAppSettings()}
+        onPress={() => links.openAppSettings().catch(showError)}
       />
     </View>
   );
