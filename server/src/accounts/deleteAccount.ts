@@ -6,7 +6,7 @@ import {runTransaction} from '../database/transaction';
 import {logEntries} from '../diary/tables';
 import {deleteImageIfUnused} from '../images/unusedImages';
 import {follows, reviewLikes} from '../social/tables';
-import {deleteEmailCode} from './emailCodes';
+import {consumeEmailCode, deleteEmailCode} from './emailCodes';
 import {accounts, users} from './tables';
 
 /**
@@ -83,4 +83,20 @@ export function deleteAccount(
       await deleteEmailCode(context, tx, account.email);
     }
   });
+}
+
+/** Succeeds for an address without an account too, so the two look alike. */
+export async function deleteAccountWithEmailCode(
+  context: ServerContext,
+  email: string,
+  code: string,
+): Promise<void> {
+  await consumeEmailCode(context, {email, purpose: 'accountDeletion'}, code);
+  const [account] = await context.db
+    .select({id: accounts.id})
+    .from(accounts)
+    .where(eq(accounts.email, email));
+  if (account) {
+    await deleteAccount(context, account.id);
+  }
 }

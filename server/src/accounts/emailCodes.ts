@@ -15,11 +15,22 @@ import {
 } from '../quotas/quotas';
 import type {Settings} from '../settings';
 import {accountErrors} from './errors';
-import {buildSignInCodeMail} from './mails';
+import {buildDeletionCodeMail, buildSignInCodeMail} from './mails';
 import {emailCodes} from './tables';
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
+
+const MAIL_BUILDERS = {
+  signIn: buildSignInCodeMail,
+  accountDeletion: buildDeletionCodeMail,
+};
+
+/** A code is valid only for the address and the purpose that it was sent for. */
+interface CodeScope {
+  email: string;
+  purpose: keyof typeof MAIL_BUILDERS;
+}
 
 function generateCode(): string {
   return String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(
@@ -32,12 +43,22 @@ function computeAddressHmac(settings: Settings, email: string): string {
   return computeHmac(settings, 'address', email);
 }
 
+function computeCodeHmac(
+  settings: Settings,
+  {email, purpose}: CodeScope,
+  code: string,
+): string {
+  return computeHmac(settings, 'code', purpose, email, code);
+}
+
 /** Never reads `accounts`, so known and unknown addresses behave alike. */
 export async function sendEmailCode(
   context: ServerContext,
-  {email, ip, language}: {email: string; ip: string; language: Language},
+  scope: CodeScope,
+  {ip, language}: {ip: string; language: Language},
 ): Promise<void> {
   const {db, settings, mailer, clock} = context;
+  const {email, purpose} = scope;
   const addressUseId = await runTransaction(db, async tx => {
     await consumeQuota(context, tx, {name: 'codesPerIp', subject: ip});
     return consumeQuota(context, tx, {name: 'codesPerAddress', subject: email});
@@ -47,7 +68,7 @@ export async function sendEmailCode(
   try {
     await mailer.send({
       to: email,
-      ...buildSignInCodeMail(code, CODE_LIFETIME_MINUTES)[language],
+      ...MAIL_BUILDERS[purpose](code, CODE_LIFETIME_MINUTES)[language],
     });
   } catch (cause) {
     await refundQuota(db, addressUseId);
@@ -55,7 +76,7 @@ export async function sendEmailCode(
   }
 
   const values = {
-    codeHmac: computeHmac(settings, 'code', email, code),
+    codeHmac: computeCodeHmac(settings, scope, code),
     attemptCount: 0,
     expiresAt: new Date(clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
@@ -78,12 +99,13 @@ export async function deleteEmailCode(
 /** Uses up the address's code, or throws after counting the wrong attempt. */
 export async function consumeEmailCode(
   context: ServerContext,
-  email: string,
+  scope: CodeScope,
   code: string,
 ): Promise<void> {
   const {db, settings, clock} = context;
+  const {email} = scope;
   const quotaKey: QuotaKey = {name: 'wrongCodesPerAddress', subject: email};
-  const codeHmac = Buffer.from(computeHmac(settings, 'code', email, code));
+  const codeHmac = Buffer.from(computeCodeHmac(settings, scope, code));
 
   const isCorrect = await runTransaction(db, async tx => {
     await assertQuotaAvailable(context, tx, quotaKey);

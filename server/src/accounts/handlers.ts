@@ -15,11 +15,11 @@ export function createAccountHandlers(
   const {db} = context;
   return {
     async sendEmailCode({body, language, request}) {
-      await sendEmailCode(context, {
-        email: body.email,
-        ip: getClientIp(request),
-        language,
-      });
+      await sendEmailCode(
+        context,
+        {email: body.email, purpose: 'signIn'},
+        {ip: getClientIp(request), language},
+      );
       return {};
     },
     verifyEmailCode: ({body}) =>

@@ -18,6 +18,22 @@ export function buildSignInCodeMail(
   };
 }
 
+export function buildDeletionCodeMail(
+  code: string,
+  lifetimeMinutes: number,
+): LocalizedMail {
+  return {
+    en: {
+      subject: `${code} is the code to delete your Bambalina account`,
+      text: `Enter ${code} on the deletion page to permanently delete the Bambalina account of this address, if there is one.\n\nThe code works once, for ${lifetimeMinutes} minutes. Don’t share it with anyone. If you didn’t ask for it, ignore this e-mail and nothing will be deleted.\n`,
+    },
+    es: {
+      subject: `${code} es el código para eliminar tu cuenta de Bambalina`,
+      text: `Ingresá ${code} en la página de eliminación para eliminar para siempre la cuenta de Bambalina de esta dirección, si existe.\n\nEl código sirve una sola vez, durante ${lifetimeMinutes} minutos. No lo compartas con nadie. Si no lo pediste, ignorá este e-mail y no se va a eliminar nada.\n`,
+    },
+  };
+}
+
 export const PASSKEY_ADDED_MAIL: LocalizedMail = {
   en: {
     subject: 'A passkey was added to your Bambalina account',

@@ -12,7 +12,7 @@ export async function signInWithEmailCode(
   email: string,
   code: string,
 ): Promise<SignInResult> {
-  await consumeEmailCode(context, email, code);
+  await consumeEmailCode(context, {email, purpose: 'signIn'}, code);
   const now = context.clock.now();
   return runTransaction(context.db, async tx => {
     const account = await tx
