@@ -41,6 +41,17 @@ for (const deviceScaleFactor of [1, 2.625, 3]) {
   });
 }
 
+test('the card’s QR code opens the show’s web page', async ({page, server}) => {
+  const {id} = await server.createProduction({title: 'Hamlet'});
+  await page.goto(`/ShareProduction/${id}`);
+  const {link = ''} = await downloadCard(page);
+
+  await page.goto(link);
+
+  await expect(page.getByRole('heading', {name: 'Hamlet'})).toBeVisible();
+  await expect(page.getByRole('link', {name: 'Open in the app'})).toBeVisible();
+});
+
 test('the card has the title, version, venue and the user’s score', async ({
   page,
   server,

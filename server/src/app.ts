@@ -14,6 +14,7 @@ import {registerErrorHandlers, sendError} from './http/errorHandler';
 import {registerOpenApi} from './http/openApi';
 import {registerRoutes} from './http/registerRoutes';
 import {registerRequestLog} from './http/requestLog';
+import {CONTENT_SECURITY_POLICY, registerPages} from './pages/registerPages';
 
 export async function buildApp(
   context: ServerContext,
@@ -29,7 +30,7 @@ export async function buildApp(
   });
   registerErrorHandlers(app);
   registerRequestLog(app);
-  await app.register(helmet);
+  await app.register(helmet, {contentSecurityPolicy: CONTENT_SECURITY_POLICY});
   await app.register(etag, {weak: true});
   await app.register(compress, {
     encodings: ['gzip'],
@@ -39,5 +40,6 @@ export async function buildApp(
   await registerAccessControl(app, context);
   await registerOpenApi(app);
   registerRoutes(app, createHandlers(context));
+  await registerPages(app, context);
   return app;
 }

@@ -4,3 +4,6 @@ import {fileURLToPath} from 'node:url';
 export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../migrations', import.meta.url),
 );
+export const STATIC_DIRECTORY = fileURLToPath(
+  new URL('../static', import.meta.url),
+);

@@ -23,11 +23,12 @@ function toHttpError(error: FastifyError): HttpError {
     : commonErrors.internal({cause: error});
 }
 
-export function sendError(
+/** Logs a server error, sets the status and headers, and returns the body's fields. */
+export function prepareErrorReply(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): void {
+): {code: string; message: string} {
   const {status, code, localizedMessage, retryAfterSeconds, cause} =
     toHttpError(error);
   if (status >= 500) {
@@ -36,11 +37,17 @@ export function sendError(
   if (retryAfterSeconds !== undefined) {
     reply.header('retry-after', retryAfterSeconds);
   }
-  reply
-    .status(status)
-    .type('application/json')
-    .header('cache-control', 'no-store')
-    .send({code, message: localizedMessage[getRequestLanguage(request)]});
+  reply.status(status).header('cache-control', 'no-store');
+  return {code, message: localizedMessage[getRequestLanguage(request)]};
+}
+
+export function sendError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const body = prepareErrorReply(error, request, reply);
+  reply.type('application/json').send(body);
 }
 
 export function registerErrorHandlers(app: FastifyInstance): void {
