@@ -10,7 +10,7 @@ import {
   type TextColor,
 } from '../styles/theme';
 import {AppText} from './AppText';
-import {BrandGradient} from './BrandGradient';
+import {GradientFill} from './GradientFill';
 import {Icon, type IconName} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -22,6 +22,11 @@ const LABEL_COLORS = {
   link: 'link',
   danger: 'danger',
 } satisfies Record<string, TextColor>;
+
+const BRAND_GRADIENT = [
+  {offset: 0, color: colors.gradientStart},
+  {offset: 1, color: colors.gradientEnd},
+];
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -49,7 +54,13 @@ export function Button({
       {...touchableProps}
       disabled={disabled || isBusy}
       style={[styles.button, variantStyles[variant], style]}>
-      {variant === 'primary' && <BrandGradient borderRadius={radii.pill} />}
+      {variant === 'primary' && (
+        <GradientFill
+          direction="horizontal"
+          stops={BRAND_GRADIENT}
+          style={styles.gradient}
+        />
+      )}
       {isBusy && <ActivityIndicator aria-hidden color={textColors[color]} />}
       {icon && !isBusy && <Icon name={icon} color={color} />}
       <AppText
@@ -76,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  gradient: {borderRadius: radii.pill},
 });
 
 const variantStyles = StyleSheet.create({

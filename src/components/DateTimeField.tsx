@@ -1,15 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard} from 'react-native';
 import type {DateTimePickerProps} from '../device/Device';
 import {useDevice} from '../device/DeviceContext';
 import {useFormatter} from '../hooks/useFormatter';
-import {layout} from '../styles/layout';
-import {fieldBox} from '../styles/theme';
-import {AppText} from './AppText';
 import {Field, type FieldProps} from './Field';
-import {Icon} from './Icon';
-import {Touchable} from './Touchable';
+import {FieldButton} from './FieldButton';
 
 interface DateTimeFieldProps
   extends
@@ -38,13 +34,8 @@ export function DateTimeField({
   const {DateTimePicker} = useDevice();
   const {formatDate, formatTime} = useFormatter();
   const [isPicking, setIsPicking] = useState(false);
-
-  function describeValue(): string {
-    if (value === null) {
-      return placeholder ?? t('common.choose');
-    }
-    return mode === 'date' ? formatDate(value, 'full') : formatTime(value);
-  }
+  const formatValue =
+    mode === 'date' ? (date: string) => formatDate(date, 'full') : formatTime;
 
   function togglePicker() {
     Keyboard.dismiss();
@@ -53,21 +44,14 @@ export function DateTimeField({
 
   return (
     <Field {...fieldProps}>
-      <Touchable
-        aria-label={`${fieldProps.label}: ${describeValue()}`}
-        aria-expanded={isPicking}
+      <FieldButton
+        label={fieldProps.label}
+        icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
+        valueLabel={value === null ? undefined : formatValue(value)}
+        placeholder={placeholder ?? t('common.choose')}
+        isExpanded={isPicking}
         onPress={togglePicker}
-        style={[layout.row, styles.box]}>
-        <Icon
-          name={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
-        />
-        <AppText
-          color={value === null ? 'muted' : 'primary'}
-          style={layout.fill}>
-          {describeValue()}
-        </AppText>
-        <Icon name={isPicking ? 'chevron-up' : 'chevron-down'} />
-      </Touchable>
+      />
       {isPicking && (
         <DateTimePicker
           mode={mode}
@@ -82,5 +66,3 @@ export function DateTimeField({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({box: fieldBox});

@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDescribeError} from '../hooks/useDescribeError';
-import {useLayout} from '../hooks/useLayout';
 import {OfflineError} from '../services/apiErrors';
 import {layout} from '../styles/layout';
 import {spacing} from '../styles/theme';
-import {EmptyState} from './EmptyState';
+import {EmptyScreen} from './EmptyScreen';
 import {RetryNotice} from './RetryNotice';
 import {Skeleton, type SkeletonShape} from './Skeleton';
 
@@ -46,24 +45,18 @@ export function QueryBoundary<Data>({
 function FailedState({error, onRetry}: {error: unknown; onRetry: () => void}) {
   const {t} = useTranslation();
   const describeError = useDescribeError();
-  const {tabBottomPadding} = useLayout();
+
   return (
-    <ScrollView
-      contentContainerStyle={[
-        layout.centered,
-        {paddingBottom: tabBottomPadding},
-      ]}>
-      <EmptyState
-        art="seat"
-        ghost={t('common.failedGhost')}
-        message={
-          error instanceof OfflineError
-            ? t('common.offlineEmpty')
-            : describeError(error)
-        }
-        action={{label: t('common.retry'), onPress: onRetry}}
-      />
-    </ScrollView>
+    <EmptyScreen
+      art="seat"
+      ghost={t('common.failedGhost')}
+      message={
+        error instanceof OfflineError
+          ? t('common.offlineEmpty')
+          : describeError(error)
+      }
+      action={{label: t('common.retry'), onPress: onRetry}}
+    />
   );
 }
 

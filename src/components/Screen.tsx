@@ -1,9 +1,9 @@
-import {useId, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {layout} from '../styles/layout';
 import {colors, washes, type Wash} from '../styles/theme';
+import {GradientFill} from './GradientFill';
 import {OfflineBanner} from './OfflineBanner';
 
 interface ScreenProps {
@@ -17,7 +17,14 @@ export function Screen({header, wash = washes.teal, children}: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <WashGradient {...wash} />
+      <GradientFill
+        direction="vertical"
+        stops={[
+          {...wash, offset: 0},
+          {...wash, offset: 1, opacity: 0},
+        ]}
+        style={styles.wash}
+      />
       <View
         style={[
           layout.fill,
@@ -35,35 +42,7 @@ export function Screen({header, wash = washes.teal, children}: ScreenProps) {
   );
 }
 
-function WashGradient({color, opacity}: Wash) {
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={styles.wash}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 1 1"
-        preserveAspectRatio="none">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={color} stopOpacity={opacity} />
-            <Stop offset="1" stopColor={color} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="1" height="1" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
-  wash: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: 420,
-    pointerEvents: 'none',
-  },
+  wash: {height: 420},
 });

@@ -1,7 +1,3 @@
-import {
-  MAX_UPLOAD_BYTES,
-  UPLOAD_TOO_LARGE_MESSAGE,
-} from '@bambalina/core/api/upload';
 import type {Market} from '@bambalina/core/catalogue/markets';
 import type {DateOrder} from '@bambalina/core/spreadsheets/dateOrder';
 import {formatLocalDate} from '@bambalina/core/time/localDate';
@@ -9,9 +5,9 @@ import {useMutation} from '@tanstack/react-query';
 import type {PickedFile} from '../device/Device';
 import {useDevice} from '../device/DeviceContext';
 import {toCsvFile} from '../services/csvFile';
-import {catalogueKeys, viewerKeys} from '../services/queryKeys';
 import {useServices} from './useServices';
 import {useToast} from './useToast';
+import {useWriteCatalogue} from './useWriteCatalogue';
 
 export interface ImportRequest {
   file: PickedFile;
@@ -20,9 +16,10 @@ export interface ImportRequest {
 
 /** `preview` is the dry run of the picked file, and `commit` is the import itself. */
 export function useCatalogueImport() {
-  const {api, language, queryClient} = useServices();
+  const {api} = useServices();
   const {pickers} = useDevice();
-  const {showToast, showError} = useToast();
+  const {showError} = useToast();
+  const writeCatalogue = useWriteCatalogue();
 
   const preview = useMutation({
     mutationFn: ({file, dateOrder}: ImportRequest) =>
@@ -31,18 +28,12 @@ export function useCatalogueImport() {
 
   const commit = useMutation({
     mutationFn: ({file, dateOrder}: ImportRequest) =>
-      api.call('importCatalogue', {file, query: {dateOrder}}),
-    onSuccess() {
-      void queryClient.invalidateQueries({queryKey: catalogueKeys.all});
-      void queryClient.invalidateQueries({queryKey: viewerKeys.all});
-    },
+      writeCatalogue('importCatalogue', {file, query: {dateOrder}}),
   });
 
   async function previewPickedFile() {
     const file = await pickers.pickSpreadsheet();
-    if ((file?.byteCount ?? 0) > MAX_UPLOAD_BYTES) {
-      showToast({message: UPLOAD_TOO_LARGE_MESSAGE[language]});
-    } else if (file) {
+    if (file) {
       commit.reset();
       preview.mutate({file});
     }

@@ -1,4 +1,3 @@
-import {isSameValue} from '@bambalina/core/editor/changedFields';
 import type {
   CommonActions,
   NavigationAction,
@@ -16,7 +15,8 @@ function isStaleAction(
     case 'PUSH':
       return (
         action.payload.name === topRoute?.name &&
-        isSameValue(action.payload.params, topRoute.params)
+        JSON.stringify(action.payload.params) ===
+          JSON.stringify(topRoute.params)
       );
     case 'GO_BACK':
       // Android's back button sends no source.

@@ -1,7 +1,7 @@
 import {MARKET_NAMES} from '@bambalina/core/catalogue/markets';
 import type {VenueRecord} from '@bambalina/core/editor/records';
 import {useTranslation} from 'react-i18next';
-import {CardRow} from './CardRow';
+import {CardRow} from '../CardRow';
 
 export function VenueRecordRow({
   venue,

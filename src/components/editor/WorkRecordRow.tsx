@@ -2,7 +2,7 @@ import {GENRE_LABELS} from '@bambalina/core/catalogue/genres';
 import type {WorkRecord} from '@bambalina/core/editor/records';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../hooks/useServices';
-import {CardRow} from './CardRow';
+import {CardRow} from '../CardRow';
 
 export function WorkRecordRow({
   work,

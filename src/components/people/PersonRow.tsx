@@ -1,16 +1,22 @@
-import type {Person} from '@bambalina/core/social/profile';
+import type {PublicUser} from '@bambalina/core/accounts/user';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useUserId} from '../../hooks/useSession';
 import {layout} from '../../styles/layout';
-import {FollowButton} from './FollowButton';
 import {PersonLink} from './PersonLink';
 
-export function PersonRow({person}: {person: Person}) {
-  const isViewer = useUserId() === person.id;
+interface PersonRowProps {
+  user: PublicUser;
+  action: ReactNode;
+}
+
+/** `action` is left out of the viewer's own row. */
+export function PersonRow({user, action}: PersonRowProps) {
+  const isViewer = useUserId() === user.id;
   return (
     <View style={[layout.listCard, layout.row]}>
-      <PersonLink user={person} />
-      {!isViewer && <FollowButton person={person} />}
+      <PersonLink user={user} />
+      {!isViewer && action}
     </View>
   );
 }

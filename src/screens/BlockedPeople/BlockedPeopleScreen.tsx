@@ -1,13 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
-import {PersonLink} from '../../components/people/PersonLink';
+import {PersonRow} from '../../components/people/PersonRow';
 import {UnblockButton} from '../../components/people/UnblockButton';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
 import {useBlockedUsers} from '../../hooks/useBlocks';
-import {layout} from '../../styles/layout';
 
 export function BlockedPeopleScreen() {
   const {t} = useTranslation();
@@ -17,10 +15,10 @@ export function BlockedPeopleScreen() {
       <PagedList
         query={query}
         renderItem={user => (
-          <View style={[layout.listCard, layout.row]}>
-            <PersonLink user={user} />
-            <UnblockButton key={user.id} user={user} />
-          </View>
+          <PersonRow
+            user={user}
+            action={<UnblockButton key={user.id} user={user} />}
+          />
         )}
         emptyState={
           <EmptyState

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {CardRow} from '../../components/editor/CardRow';
+import {CardRow} from '../../components/CardRow';
 import {ProductionRecordRow} from '../../components/editor/ProductionRecordRow';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useAppNavigation} from '../../navigation/routes';

@@ -4,7 +4,7 @@ import type {
 } from '@bambalina/core/editor/records';
 import {groupSlotsByTime} from '@bambalina/core/editor/weeklyTimes';
 import {useTranslation} from 'react-i18next';
-import {CardRow} from '../../components/editor/CardRow';
+import {CardRow} from '../../components/CardRow';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {useDescribeDates} from '../../hooks/useDescribeDates';
 import {useScheduleRecords} from '../../hooks/useEditorRecords';

@@ -1,6 +1,6 @@
 import {formatLocalDate} from '@bambalina/core/time/localDate';
 import {useTranslation} from 'react-i18next';
-import {CardRow} from '../../components/editor/CardRow';
+import {CardRow} from '../../components/CardRow';
 import {DateField} from '../../components/editor/DateField';
 import {FormBody} from '../../components/editor/FormBody';
 import {TextField} from '../../components/TextField';

@@ -1,7 +1,7 @@
 import {MARKET_NAMES, MARKETS} from '@bambalina/core/catalogue/markets';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {CardRow} from '../../components/editor/CardRow';
+import {CardRow} from '../../components/CardRow';
 import {DuplicateNotice} from '../../components/editor/DuplicateNotice';
 import {FormBody} from '../../components/editor/FormBody';
 import {VenueRecordRow} from '../../components/editor/VenueRecordRow';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {CardRow} from '../../components/editor/CardRow';
+import {CardRow} from '../../components/CardRow';
 import {DuplicateNotice} from '../../components/editor/DuplicateNotice';
 import {FormBody} from '../../components/editor/FormBody';
 import {WorkRecordRow} from '../../components/editor/WorkRecordRow';

@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {EmptyScreen} from '../../components/EmptyScreen';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
+import {FollowButton} from '../../components/people/FollowButton';
 import {PersonRow} from '../../components/people/PersonRow';
 import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
 import {SearchField} from '../../components/SearchField';
 import {StackHeader} from '../../components/StackHeader';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
@@ -30,13 +31,11 @@ export function FindPeopleScreen() {
         />
       </View>
       {searchText === '' ? (
-        <ScrollContent>
-          <EmptyState
-            art="mask"
-            ghost={t('friends.ghost')}
-            message={t('friends.search.prompt')}
-          />
-        </ScrollContent>
+        <EmptyScreen
+          art="mask"
+          ghost={t('friends.ghost')}
+          message={t('friends.search.prompt')}
+        />
       ) : (
         <SearchResults searchText={searchText} />
       )}
@@ -49,7 +48,9 @@ function SearchResults({searchText}: {searchText: string}) {
   return (
     <PagedList
       query={usePeopleSearch(searchText)}
-      renderItem={person => <PersonRow person={person} />}
+      renderItem={person => (
+        <PersonRow user={person} action={<FollowButton person={person} />} />
+      )}
       emptyState={
         <EmptyState
           art="seat"

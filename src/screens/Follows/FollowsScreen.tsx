@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {FindPeopleButton} from '../../components/people/FindPeopleButton';
+import {FollowButton} from '../../components/people/FollowButton';
 import {PersonRow} from '../../components/people/PersonRow';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -41,7 +42,9 @@ export function FollowsScreen({route, navigation}: ScreenProps<'Follows'>) {
       <PagedList
         key={list}
         query={query}
-        renderItem={person => <PersonRow person={person} />}
+        renderItem={person => (
+          <PersonRow user={person} action={<FollowButton person={person} />} />
+        )}
         emptyState={
           <EmptyState
             art="seat"

@@ -4,6 +4,7 @@ import {
 } from '@bambalina/core/catalogue/listingFilter';
 import type {ListingSort} from '@bambalina/core/catalogue/listingSort';
 import type {Market} from '@bambalina/core/catalogue/markets';
+import {toggleItem} from '@bambalina/core/editor/toggleItem';
 import {useStore} from 'zustand';
 import {useServices} from '../../hooks/useServices';
 import type {FilterState} from '../../store/filterStore';
@@ -28,11 +29,7 @@ export function useFilterActions() {
     value: ListingFilters[Name][number],
   ) {
     const values: unknown[] = getState().filters[name];
-    updateFilters({
-      [name]: values.includes(value)
-        ? values.filter(selectedValue => selectedValue !== value)
-        : [...values, value],
-    });
+    updateFilters({[name]: toggleItem(values, value)});
   }
 
   function selectMarket(market: Market) {

@@ -10,6 +10,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {useFormatter} from '../../hooks/useFormatter';
+import {capitalizeText} from '../../i18n/capitalizeText';
 import {useAppNavigation} from '../../navigation/routes';
 import type {SeenEntry} from '../../services/diaryLists';
 import {spacing} from '../../styles/theme';
@@ -77,7 +78,7 @@ function MonthRow({month, visitCount}: MonthHeading) {
     : t('diary.noDate');
   return (
     <View style={styles.month}>
-      <ListSummary title={name.charAt(0).toUpperCase() + name.slice(1)}>
+      <ListSummary title={capitalizeText(name)}>
         <AppText variant="caption" color="muted">
           {t('lists.seen.count', {count: visitCount})}
         </AppText>

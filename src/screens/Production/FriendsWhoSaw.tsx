@@ -1,10 +1,10 @@
 import type {FriendScore} from '@bambalina/core/social/review';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {ScoreBadge} from '../../components/ScoreBadge';
-import {SectionHeader} from '../../components/SectionHeader';
+import {Section} from '../../components/Section';
 import {Touchable} from '../../components/Touchable';
 import {useFriendScores} from '../../hooks/useEntries';
 import {useAppNavigation} from '../../navigation/routes';
@@ -23,8 +23,7 @@ export function FriendsWhoSaw({productionId}: {productionId: string}) {
     return null;
   }
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('friends.whoSaw')} />
+    <Section title={t('friends.whoSaw')}>
       <FlatList
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -36,7 +35,7 @@ export function FriendsWhoSaw({productionId}: {productionId: string}) {
         style={styles.rail}
         contentContainerStyle={[layout.gutter, layout.row]}
       />
-    </View>
+    </Section>
   );
 }
 
@@ -56,7 +55,6 @@ function FriendPill({author, score}: FriendScore) {
 }
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.sm},
   rail: {marginHorizontal: -sizes.gutter},
   pill: {...glass, gap: 0, padding: 6, borderRadius: radii.pill},
   name: {maxWidth: 160, marginHorizontal: spacing.sm},

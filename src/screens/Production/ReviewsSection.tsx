@@ -1,19 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {NoticeCard} from '../../components/NoticeCard';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {RetryNotice} from '../../components/RetryNotice';
 import {ReviewCard} from '../../components/review/ReviewCard';
-import {SectionHeader} from '../../components/SectionHeader';
+import {Section} from '../../components/Section';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useReviews} from '../../hooks/useEntries';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useOwnEntry} from '../../hooks/useOwnEntry';
 import {useRunSignedIn, useUserId} from '../../hooks/useSession';
-import {spacing} from '../../styles/theme';
 
 const EXCERPT_LENGTH = 400;
 
@@ -41,22 +40,20 @@ export function ReviewsSection({
   );
   const ownReview = ownEntry?.reviewText ? ownEntry : null;
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title={t('reviews.title')}
-        action={
-          <>
-            <AppText color="muted" style={styles.count}>
-              {reviewCount ? formatNumber(reviewCount) : ''}
-            </AppText>
-            <SwitchRow
-              label={t('reviews.friendsFirst')}
-              value={friendsFirst}
-              onChange={value => runSignedIn(() => setFriendsFirst(value))}
-            />
-          </>
-        }
-      />
+    <Section
+      title={t('reviews.title')}
+      action={
+        <>
+          <AppText color="muted" style={styles.count}>
+            {reviewCount ? formatNumber(reviewCount) : ''}
+          </AppText>
+          <SwitchRow
+            label={t('reviews.friendsFirst')}
+            value={friendsFirst}
+            onChange={value => runSignedIn(() => setFriendsFirst(value))}
+          />
+        </>
+      }>
       {ownReview && (
         <ReviewCard entry={ownReview} excerptLength={EXCERPT_LENGTH} />
       )}
@@ -86,11 +83,10 @@ export function ReviewsSection({
           />
         )
       )}
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.sm},
   count: {flexGrow: 1},
 });

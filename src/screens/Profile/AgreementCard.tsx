@@ -2,8 +2,9 @@ import type {Agreement} from '@bambalina/core/social/agreement';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {ProportionBar} from '../../components/ProportionBar';
 import {layout} from '../../styles/layout';
-import {colors, radii, spacing} from '../../styles/theme';
+import {colors, spacing} from '../../styles/theme';
 
 export function AgreementCard({sharedCount, agreementPercent}: Agreement) {
   const {t} = useTranslation();
@@ -19,21 +20,14 @@ export function AgreementCard({sharedCount, agreementPercent}: Agreement) {
       <AppText variant="heading">
         {t('profile.agreement.percent', {percent: agreementPercent})}
       </AppText>
-      <AppText variant="caption" color="secondary">
+      <AppText variant="caption" color="secondary" style={styles.caption}>
         {t('profile.agreement.sharedCount', {count: sharedCount})}
       </AppText>
-      <View style={styles.track}>
-        <View style={[styles.bar, {width: `${agreementPercent}%`}]} />
-      </View>
+      <ProportionBar fraction={agreementPercent / 100} color={colors.mint} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    marginTop: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.glassRaised,
-  },
-  bar: {height: 6, borderRadius: radii.pill, backgroundColor: colors.mint},
+  caption: {marginBottom: spacing.sm},
 });

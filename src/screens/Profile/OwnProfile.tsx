@@ -1,14 +1,13 @@
 import type {PublicUser} from '@bambalina/core/accounts/user';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
-import {ListRow} from '../../components/ListRow';
+import {CardRow} from '../../components/CardRow';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useLayout} from '../../hooks/useLayout';
 import {useProfile} from '../../hooks/useProfile';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useAppNavigation} from '../../navigation/routes';
-import {layout} from '../../styles/layout';
 import {CountTiles} from './CountTiles';
 import {OwnTopFive} from './OwnTopFive';
 import {ProfileIdentity} from './ProfileIdentity';
@@ -36,11 +35,10 @@ export function OwnProfile({user}: {user: PublicUser}) {
       <ProfileIdentity user={user} />
       <CountTiles user={{...profile, seenCount}} onPressSeen={openSeenList} />
       <OwnTopFive userId={user.id} />
-      <ListRow
+      <CardRow
         icon="chart-box-outline"
         label={t('year.title')}
         onPress={() => navigation.navigate('YearInReview')}
-        style={layout.card}
       />
       <RecentlySeen
         query={entriesQuery}

@@ -1,15 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {NoticeCard} from '../../components/NoticeCard';
 import {QueryBoundary} from '../../components/QueryBoundary';
-import {SectionHeader} from '../../components/SectionHeader';
+import {Section} from '../../components/Section';
 import {useDiary} from '../../hooks/useDiary';
 import {useProfile} from '../../hooks/useProfile';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
-import {spacing} from '../../styles/theme';
 import {TopFiveRail} from './TopFiveRail';
 
 export function OwnTopFive({userId}: {userId: string}) {
@@ -22,26 +21,24 @@ export function OwnTopFive({userId}: {userId: string}) {
     ({id}) => diary.get(id)?.entry !== null,
   );
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title={t('profile.topFive')}
-        action={
-          <View style={layout.row}>
-            {topFive.length > 0 && (
-              <IconButton
-                icon="export-variant"
-                label={t('profile.shareTopFive')}
-                onPress={() => navigation.navigate('ShareTopFive')}
-              />
-            )}
-            <Button
-              icon="pencil-outline"
-              label={t('profile.editTopFive')}
-              onPress={() => navigation.navigate('EditTopFive')}
+    <Section
+      title={t('profile.topFive')}
+      action={
+        <View style={layout.row}>
+          {topFive.length > 0 && (
+            <IconButton
+              icon="export-variant"
+              label={t('profile.shareTopFive')}
+              onPress={() => navigation.navigate('ShareTopFive')}
             />
-          </View>
-        }
-      />
+          )}
+          <Button
+            icon="pencil-outline"
+            label={t('profile.editTopFive')}
+            onPress={() => navigation.navigate('EditTopFive')}
+          />
+        </View>
+      }>
       <QueryBoundary query={query} skeleton="card" isInline>
         {() =>
           topFive.length > 0 ? (
@@ -51,10 +48,6 @@ export function OwnTopFive({userId}: {userId: string}) {
           )
         }
       </QueryBoundary>
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  section: {gap: spacing.sm},
-});

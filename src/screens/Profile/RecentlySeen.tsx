@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {NoticeCard} from '../../components/NoticeCard';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {SeenEntryCard} from '../../components/review/SeenEntryCard';
-import {SectionHeader} from '../../components/SectionHeader';
+import {Section} from '../../components/Section';
 import type {DisplayedEntry} from '../../services/displayedEntry';
-import {spacing} from '../../styles/theme';
 
 const RECENT_ENTRY_COUNT = 5;
 
@@ -29,20 +28,18 @@ export function RecentlySeen({
   const {t} = useTranslation();
   const hasEntries = Boolean(query.data?.length);
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title={t('profile.recentlySeen')}
-        action={
-          hasEntries && (
-            <Button
-              variant="link"
-              label={t('profile.seeAll')}
-              onPress={onSeeAll}
-              style={styles.seeAll}
-            />
-          )
-        }
-      />
+    <Section
+      title={t('profile.recentlySeen')}
+      action={
+        hasEntries && (
+          <Button
+            variant="link"
+            label={t('profile.seeAll')}
+            onPress={onSeeAll}
+            style={styles.seeAll}
+          />
+        )
+      }>
       <QueryBoundary query={query} isInline>
         {entries =>
           hasEntries ? (
@@ -56,11 +53,10 @@ export function RecentlySeen({
           )
         }
       </QueryBoundary>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.sm},
   seeAll: {paddingRight: 0},
 });

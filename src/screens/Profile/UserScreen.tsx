@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyScreen} from '../../components/EmptyScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
 import {StackHeader} from '../../components/StackHeader';
 import {useProfile} from '../../hooks/useProfile';
 import {useCurrentUser} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {isNotFoundError} from '../../services/apiErrors';
-import {layout} from '../../styles/layout';
 import {BlockButton} from './BlockButton';
 import {BlockedProfile, OtherProfile} from './OtherProfile';
 import {OwnProfile} from './OwnProfile';
@@ -32,13 +30,11 @@ function OtherUserScreen({userId}: {userId: string}) {
   if (isNotFoundError(query.error)) {
     return (
       <Screen header={<StackHeader />}>
-        <ScrollContent contentContainerStyle={layout.centered}>
-          <EmptyState
-            art="seat"
-            ghost={t('friends.nobodyGhost')}
-            message={t('profile.gone')}
-          />
-        </ScrollContent>
+        <EmptyScreen
+          art="seat"
+          ghost={t('friends.nobodyGhost')}
+          message={t('profile.gone')}
+        />
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import type {Review} from '@bambalina/core/social/review';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyScreen} from '../../components/EmptyScreen';
 import {ProductionRow} from '../../components/ProductionRow';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ReviewCard} from '../../components/review/ReviewCard';
@@ -12,7 +12,6 @@ import {useOwnEntry} from '../../hooks/useOwnEntry';
 import {useUserId} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {isNotFoundError} from '../../services/apiErrors';
-import {layout} from '../../styles/layout';
 
 export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const {t} = useTranslation();
@@ -20,13 +19,11 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
   return (
     <Screen header={<StackHeader title={t('reviews.screenTitle')} />}>
       {isNotFoundError(query.error) ? (
-        <ScrollContent contentContainerStyle={layout.centered}>
-          <EmptyState
-            art="seat"
-            ghost={t('reviews.goneGhost')}
-            message={t('reviews.gone')}
-          />
-        </ScrollContent>
+        <EmptyScreen
+          art="seat"
+          ghost={t('reviews.goneGhost')}
+          message={t('reviews.gone')}
+        />
       ) : (
         <QueryBoundary query={query} skeleton="card">
           {review => (

@@ -1,6 +1,7 @@
 import type {SearchResults} from '@bambalina/core/catalogue/search';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {EmptyScreen} from '../../components/EmptyScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useCatalogueSearch} from '../../hooks/useCatalogueSearch';
@@ -8,7 +9,6 @@ import {useLayout} from '../../hooks/useLayout';
 import {layout} from '../../styles/layout';
 import {textColors} from '../../styles/theme';
 import {ProductionResults} from './ProductionResults';
-import {SearchMessage} from './SearchMessage';
 import {VenueResults} from './VenueResults';
 
 // A few venues go first, so that a long list of shows does not bury them.
@@ -39,7 +39,7 @@ function ResultGroups({productions, venues}: SearchResults) {
   const {tabBottomPadding} = useLayout();
   if (productions.length + venues.length === 0) {
     return (
-      <SearchMessage
+      <EmptyScreen
         art="seat"
         ghost={t('search.emptyGhost')}
         message={t('search.empty')}

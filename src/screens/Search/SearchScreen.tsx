@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {EmptyScreen} from '../../components/EmptyScreen';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {TabHeader} from '../../components/TabHeader';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../styles/theme';
-import {SearchMessage} from './SearchMessage';
 import {SearchResultList} from './SearchResultList';
 
 export function SearchScreen() {
@@ -26,7 +26,7 @@ export function SearchScreen() {
         />
       </View>
       {queryText === '' ? (
-        <SearchMessage
+        <EmptyScreen
           art="mask"
           ghost={t('search.promptGhost')}
           message={t('search.prompt')}

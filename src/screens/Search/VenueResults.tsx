@@ -1,11 +1,9 @@
 import type {VenueSummary} from '@bambalina/core/catalogue/production';
 import {describeVenueLocation} from '@bambalina/core/catalogue/venue';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {ListRow} from '../../components/ListRow';
+import {CardRow} from '../../components/CardRow';
 import {Section} from '../../components/Section';
 import {useAppNavigation} from '../../navigation/routes';
-import {layout} from '../../styles/layout';
 
 export function VenueResults({venues}: {venues: VenueSummary[]}) {
   const {t} = useTranslation();
@@ -16,19 +14,14 @@ export function VenueResults({venues}: {venues: VenueSummary[]}) {
   return (
     <Section title={t('search.venues')}>
       {venues.map(venue => (
-        <ListRow
+        <CardRow
           key={venue.id}
           icon="map-marker-outline"
           label={venue.name}
           description={describeVenueLocation(venue)}
           onPress={() => navigation.push('Venue', {venueId: venue.id})}
-          style={[layout.card, styles.row]}
         />
       ))}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {paddingVertical: 12},
-});

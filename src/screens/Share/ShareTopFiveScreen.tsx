@@ -1,13 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyScreen} from '../../components/EmptyScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
 import {StackHeader} from '../../components/StackHeader';
 import {useProfile} from '../../hooks/useProfile';
 import {useUserId} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
-import {layout} from '../../styles/layout';
 import {washes} from '../../styles/theme';
 import {TopFiveStory} from './TopFiveStory';
 
@@ -23,17 +21,15 @@ export function ShareTopFiveScreen({navigation}: ScreenProps<'ShareTopFive'>) {
           profile.topFive.length > 0 ? (
             <TopFiveStory profile={profile} />
           ) : (
-            <ScrollContent contentContainerStyle={layout.centered}>
-              <EmptyState
-                art="mask"
-                ghost={t('share.topFive.ghost')}
-                message={t('share.topFive.empty')}
-                action={{
-                  label: t('share.topFive.edit'),
-                  onPress: () => navigation.navigate('EditTopFive'),
-                }}
-              />
-            </ScrollContent>
+            <EmptyScreen
+              art="mask"
+              ghost={t('share.topFive.ghost')}
+              message={t('share.topFive.empty')}
+              action={{
+                label: t('share.topFive.edit'),
+                onPress: () => navigation.navigate('EditTopFive'),
+              }}
+            />
           )
         }
       </QueryBoundary>

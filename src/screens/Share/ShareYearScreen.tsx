@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyScreen} from '../../components/EmptyScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
 import {StackHeader} from '../../components/StackHeader';
 import {useDiaryQuery} from '../../hooks/useDiary';
 import {useCurrentUser} from '../../hooks/useSession';
 import {useYearSummary} from '../../hooks/useYearSummary';
 import type {ScreenProps} from '../../navigation/routes';
-import {layout} from '../../styles/layout';
 import {washes} from '../../styles/theme';
 import {YearStory} from './YearStory';
 
@@ -26,13 +24,11 @@ export function ShareYearScreen({route}: ScreenProps<'ShareYear'>) {
           user && summary.visitCount > 0 ? (
             <YearStory user={user} summary={summary} />
           ) : (
-            <ScrollContent contentContainerStyle={layout.centered}>
-              <EmptyState
-                art="ticket"
-                ghost={t('year.empty.ghost')}
-                message={t('share.year.empty')}
-              />
-            </ScrollContent>
+            <EmptyScreen
+              art="ticket"
+              ghost={t('year.empty.ghost')}
+              message={t('share.year.empty')}
+            />
           )
         }
       </QueryBoundary>

@@ -2,10 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
+import {ProportionBar} from '../../components/ProportionBar';
+import {Section} from '../../components/Section';
 import {Touchable} from '../../components/Touchable';
 import {layout} from '../../styles/layout';
-import {colors, radii, sizes, spacing} from '../../styles/theme';
-import {YearSection} from './YearSection';
+import {sizes, spacing} from '../../styles/theme';
 
 interface Bar {
   name: string;
@@ -25,7 +26,7 @@ export function BarList({title, color, bars}: BarListProps) {
   }
   const maxCount = Math.max(...bars.map(({visitCount}) => visitCount));
   return (
-    <YearSection title={title}>
+    <Section title={title}>
       <View style={[layout.card, styles.list]}>
         {bars.map((bar, index) => (
           <BarRow
@@ -36,7 +37,7 @@ export function BarList({title, color, bars}: BarListProps) {
           />
         ))}
       </View>
-    </YearSection>
+    </Section>
   );
 }
 
@@ -56,14 +57,7 @@ function BarRow({
         <AppText bold>{visitCount}</AppText>
         {onPress && <Icon name="chevron-right" size={18} color="muted" />}
       </View>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.track,
-            {width: `${fraction * 100}%`, backgroundColor: color},
-          ]}
-        />
-      </View>
+      <ProportionBar fraction={fraction} color={color} />
     </>
   );
   return onPress ? (
@@ -85,5 +79,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  track: {height: 6, borderRadius: radii.pill, backgroundColor: colors.glass},
 });

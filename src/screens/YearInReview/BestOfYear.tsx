@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {ProductionRow} from '../../components/ProductionRow';
 import {ScoreBadge} from '../../components/ScoreBadge';
+import {Section} from '../../components/Section';
 import {useFormatter} from '../../hooks/useFormatter';
-import {YearSection} from './YearSection';
 
 export function BestOfYear({visits}: {visits: DatedVisit[]}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
   return (
-    <YearSection title={t('year.best')}>
+    <Section title={t('year.best')}>
       {visits.map(({production, score, seenOn}) => (
         <ProductionRow
           key={production.id}
@@ -21,6 +21,6 @@ export function BestOfYear({visits}: {visits: DatedVisit[]}) {
           </AppText>
         </ProductionRow>
       ))}
-    </YearSection>
+    </Section>
   );
 }

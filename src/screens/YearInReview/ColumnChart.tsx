@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Section} from '../../components/Section';
 import {layout} from '../../styles/layout';
 import {colors, radii, spacing} from '../../styles/theme';
-import {YearSection} from './YearSection';
 
 const MAX_BAR_HEIGHT = 88;
 /** Twelve labels share one row, so they cannot grow as far as other text. */
@@ -19,7 +19,15 @@ interface ColumnChartProps {
 export function ColumnChart({title, note, color, columns}: ColumnChartProps) {
   const maxCount = Math.max(1, ...columns.map(({count}) => count));
   return (
-    <YearSection title={title} note={note}>
+    <Section
+      title={title}
+      action={
+        note !== undefined && (
+          <AppText variant="label" color="secondary">
+            {note}
+          </AppText>
+        )
+      }>
       <View style={[layout.card, styles.chart]}>
         {columns.map(({label, description, count}) => (
           <View
@@ -54,7 +62,7 @@ export function ColumnChart({title, note, color, columns}: ColumnChartProps) {
           </View>
         ))}
       </View>
-    </YearSection>
+    </Section>
   );
 }
 

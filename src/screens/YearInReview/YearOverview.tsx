@@ -1,13 +1,13 @@
 import type {YearSummary} from '@bambalina/core/statistics/yearSummary';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {CountTile} from '../../components/CountTile';
 import {GhostHeadline} from '../../components/GhostHeadline';
 import {PosterFan} from '../../components/poster/PosterFan';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
-import {spacing} from '../../styles/theme';
 
 interface YearOverviewProps {
   summary: YearSummary;
@@ -24,19 +24,9 @@ export function YearOverview({summary, totals}: YearOverviewProps) {
         <GhostHeadline text={year} isTucked />
         <PosterFan productions={productions} />
       </View>
-      <View style={styles.tiles}>
-        {totals.map(({value, label}) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${value} ${label}`}
-            style={[layout.card, styles.tile]}>
-            <AppText variant="title">{value}</AppText>
-            <AppText variant="caption" color="secondary">
-              {label}
-            </AppText>
-          </View>
+      <View style={layout.row}>
+        {totals.map(total => (
+          <CountTile key={total.label} {...total} />
         ))}
       </View>
       {unknownRuntimeVisitCount > 0 && (
@@ -53,8 +43,3 @@ export function YearOverview({summary, totals}: YearOverviewProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  tile: {flexGrow: 1, minWidth: 88, alignItems: 'center', padding: spacing.sm},
-});
