@@ -1,6 +1,7 @@
 import type {Profile} from '@bambalina/core/social/profile';
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {socialKeys, viewerKeys} from '../services/queryKeys';
+import {useDiary} from './useDiary';
 import {useServices} from './useServices';
 import {useUserId} from './useSession';
 
@@ -32,4 +33,15 @@ export function useAgreement(userId: string) {
     queryFn: () => api.call('getAgreement', {params: {id: userId}}),
     enabled: viewerId !== null,
   });
+}
+
+/** The user's profile, without Top 5 entries whose removal is still queued. */
+export function useOwnProfile() {
+  const {data: profile, error, refetch} = useProfile(useUserId());
+  const diary = useDiary();
+  const data = profile && {
+    ...profile,
+    topFive: profile.topFive.filter(({id}) => diary.get(id)?.entry !== null),
+  };
+  return {data, error, refetch};
 }

@@ -34,7 +34,7 @@ export function OwnProfile({user}: {user: PublicUser}) {
       contentContainerStyle={{paddingBottom: tabBottomPadding}}>
       <ProfileIdentity user={user} />
       <CountTiles user={{...profile, seenCount}} onPressSeen={openSeenList} />
-      <OwnTopFive userId={user.id} />
+      <OwnTopFive />
       <CardRow
         icon="chart-box-outline"
         label={t('year.title')}

@@ -5,21 +5,16 @@ import {IconButton} from '../../components/IconButton';
 import {NoticeCard} from '../../components/NoticeCard';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Section} from '../../components/Section';
-import {useDiary} from '../../hooks/useDiary';
-import {useProfile} from '../../hooks/useProfile';
+import {useOwnProfile} from '../../hooks/useProfile';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {TopFiveRail} from './TopFiveRail';
 
-export function OwnTopFive({userId}: {userId: string}) {
+export function OwnTopFive() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const query = useProfile(userId);
-  const diary = useDiary();
-  // A null entry is a removal that is still in the queue.
-  const topFive = (query.data?.topFive ?? []).filter(
-    ({id}) => diary.get(id)?.entry !== null,
-  );
+  const query = useOwnProfile();
+  const topFive = query.data?.topFive ?? [];
   return (
     <Section
       title={t('profile.topFive')}

@@ -3,15 +3,14 @@ import {EmptyScreen} from '../../components/EmptyScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
-import {useProfile} from '../../hooks/useProfile';
-import {useUserId} from '../../hooks/useSession';
+import {useOwnProfile} from '../../hooks/useProfile';
 import type {ScreenProps} from '../../navigation/routes';
 import {washes} from '../../styles/theme';
 import {TopFiveStory} from './TopFiveStory';
 
 export function ShareTopFiveScreen({navigation}: ScreenProps<'ShareTopFive'>) {
   const {t} = useTranslation();
-  const query = useProfile(useUserId());
+  const query = useOwnProfile();
   return (
     <Screen
       header={<StackHeader title={t('share.title')} />}
