@@ -7,7 +7,7 @@ import {useDevice} from '../device/DeviceContext';
 import {toCsvFile} from '../services/csvFile';
 import {useServices} from './useServices';
 import {useToast} from './useToast';
-import {useWriteCatalogue} from './useWriteCatalogue';
+import {useWriteCatalogue} from './editor/useWriteCatalogue';
 
 export interface ImportRequest {
   file: PickedFile;

@@ -1,6 +1,6 @@
 import type {ProductionRecord} from '@bambalina/core/editor/records';
 import {useTranslation} from 'react-i18next';
-import {useDescribeDates} from '../../hooks/useDescribeDates';
+import {useDescribeDates} from '../../hooks/editor/useDescribeDates';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {ProductionRow} from '../ProductionRow';

@@ -10,7 +10,7 @@ import {sizes, spacing} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Icon} from '../Icon';
-import {ReportButton} from '../ReportButton';
+import {ReportButton} from './ReportButton';
 import {Touchable} from '../Touchable';
 
 /** Draws nothing for an entry without text. */

@@ -5,7 +5,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {SectionHeader} from '../../components/SectionHeader';
 import {StackHeader} from '../../components/StackHeader';
-import {useCatalogueSummary} from '../../hooks/useEditorRecords';
+import {useCatalogueSummary} from '../../hooks/editor/useEditorRecords';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {AttentionCounts} from './AttentionCounts';
 import {EditorTiles} from './EditorTiles';

@@ -11,7 +11,7 @@ import {DateField} from '../../components/editor/DateField';
 import {ErrorText} from '../../components/ErrorText';
 import {Sheet} from '../../components/Sheet';
 import {useForm} from '../../hooks/useForm';
-import {useUpdateProduction} from '../../hooks/useUpdateProduction';
+import {useUpdateProduction} from '../../hooks/editor/useUpdateProduction';
 
 const closingDateFormSchema = z.object({
   closingDate: createOptionalTextSchema(localDateSchema),

@@ -8,7 +8,7 @@ import {StackHeader} from '../../components/StackHeader';
 import {
   usePerformanceRecords,
   useProductionRecord,
-} from '../../hooks/useEditorRecords';
+} from '../../hooks/editor/useEditorRecords';
 import type {ScreenProps} from '../../navigation/routes';
 import {PerformanceRow} from './PerformanceRow';
 import {RunOverview} from './RunOverview';

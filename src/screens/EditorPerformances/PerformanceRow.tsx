@@ -7,7 +7,7 @@ import {Button} from '../../components/Button';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useToast} from '../../hooks/useToast';
-import {useWriteCatalogue} from '../../hooks/useWriteCatalogue';
+import {useWriteCatalogue} from '../../hooks/editor/useWriteCatalogue';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {sizes, spacing} from '../../styles/theme';

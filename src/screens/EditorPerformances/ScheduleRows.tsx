@@ -6,8 +6,8 @@ import {groupSlotsByTime} from '@bambalina/core/editor/weeklyTimes';
 import {useTranslation} from 'react-i18next';
 import {CardRow} from '../../components/CardRow';
 import {QueryBoundary} from '../../components/QueryBoundary';
-import {useDescribeDates} from '../../hooks/useDescribeDates';
-import {useScheduleRecords} from '../../hooks/useEditorRecords';
+import {useDescribeDates} from '../../hooks/editor/useDescribeDates';
+import {useScheduleRecords} from '../../hooks/editor/useEditorRecords';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppNavigation} from '../../navigation/routes';
 

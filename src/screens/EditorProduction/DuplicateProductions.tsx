@@ -2,7 +2,7 @@ import {overlapsRun} from '@bambalina/core/editor/runDates';
 import {DuplicateNotice} from '../../components/editor/DuplicateNotice';
 import {ProductionRecordRow} from '../../components/editor/ProductionRecordRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useProductionRecords} from '../../hooks/useEditorRecords';
+import {useProductionRecords} from '../../hooks/editor/useEditorRecords';
 import {useAppNavigation} from '../../navigation/routes';
 import type {ProductionFormState} from './useProductionForm';
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {RecordScreen} from '../../components/editor/RecordScreen';
-import {useProductionRecord} from '../../hooks/useEditorRecords';
+import {useProductionRecord} from '../../hooks/editor/useEditorRecords';
 import type {ScreenProps} from '../../navigation/routes';
 import {ProductionForm} from './ProductionForm';
 

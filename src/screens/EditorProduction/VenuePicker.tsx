@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {VenueRecordRow} from '../../components/editor/VenueRecordRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useVenueRecord, useVenueRecords} from '../../hooks/useEditorRecords';
+import {
+  useVenueRecord,
+  useVenueRecords,
+} from '../../hooks/editor/useEditorRecords';
 import {useAppNavigation} from '../../navigation/routes';
 import {PickerField} from './PickerField';
 import {PickerSheet} from './PickerSheet';

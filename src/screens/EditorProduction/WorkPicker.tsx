@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {WorkRecordRow} from '../../components/editor/WorkRecordRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useWorkRecord, useWorkRecords} from '../../hooks/useEditorRecords';
+import {
+  useWorkRecord,
+  useWorkRecords,
+} from '../../hooks/editor/useEditorRecords';
 import {useAppNavigation} from '../../navigation/routes';
 import {PickerField} from './PickerField';
 import {PickerSheet} from './PickerSheet';

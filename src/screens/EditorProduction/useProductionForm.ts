@@ -17,10 +17,10 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useForm, type Form} from '../../hooks/useForm';
-import {useLeaveSavedForm} from '../../hooks/useLeaveSavedForm';
+import {useLeaveSavedForm} from '../../hooks/editor/useLeaveSavedForm';
 import {useToast} from '../../hooks/useToast';
-import {useUpdateProduction} from '../../hooks/useUpdateProduction';
-import {useWriteCatalogue} from '../../hooks/useWriteCatalogue';
+import {useUpdateProduction} from '../../hooks/editor/useUpdateProduction';
+import {useWriteCatalogue} from '../../hooks/editor/useWriteCatalogue';
 import {useAppNavigation} from '../../navigation/routes';
 
 const productionFormSchema = z.object({

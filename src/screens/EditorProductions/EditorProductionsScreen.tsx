@@ -8,7 +8,7 @@ import {RecordList} from '../../components/editor/RecordList';
 import {EmptyState} from '../../components/EmptyState';
 import {MenuChip} from '../../components/MenuChip';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useProductionRecords} from '../../hooks/useEditorRecords';
+import {useProductionRecords} from '../../hooks/editor/useEditorRecords';
 import type {ScreenProps} from '../../navigation/routes';
 
 export function EditorProductionsScreen({

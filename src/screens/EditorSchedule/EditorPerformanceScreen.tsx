@@ -5,9 +5,9 @@ import type {
 import {useTranslation} from 'react-i18next';
 import {FormBody} from '../../components/editor/FormBody';
 import {QueryBoundary} from '../../components/QueryBoundary';
-import {useDescribeRemovals} from '../../hooks/useDescribeRemovals';
-import {usePerformanceRecord} from '../../hooks/useEditorRecords';
-import {useWriteCatalogue} from '../../hooks/useWriteCatalogue';
+import {useDescribeRemovals} from '../../hooks/editor/useDescribeRemovals';
+import {usePerformanceRecord} from '../../hooks/editor/useEditorRecords';
+import {useWriteCatalogue} from '../../hooks/editor/useWriteCatalogue';
 import type {ScreenProps} from '../../navigation/routes';
 import {PerformanceFields} from './PerformanceFields';
 import {ProductionBanner} from './ProductionBanner';

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
-import {useProductionRecord} from '../../hooks/useEditorRecords';
+import {useProductionRecord} from '../../hooks/editor/useEditorRecords';
 
 interface ProductionLoaderProps {
   title: string;

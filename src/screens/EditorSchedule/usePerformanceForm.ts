@@ -7,8 +7,8 @@ import {clampToRun} from '@bambalina/core/editor/runDates';
 import {getLocalDate, getLocalTime} from '@bambalina/core/time/startTime';
 import {z} from 'zod';
 import {useForm} from '../../hooks/useForm';
-import {useLeaveSavedForm} from '../../hooks/useLeaveSavedForm';
-import {useWriteCatalogue} from '../../hooks/useWriteCatalogue';
+import {useLeaveSavedForm} from '../../hooks/editor/useLeaveSavedForm';
+import {useWriteCatalogue} from '../../hooks/editor/useWriteCatalogue';
 import {EVENING_TIMES} from './curtainTimes';
 
 const performanceFormSchema = z.object({

@@ -13,10 +13,10 @@ import {localDateSchema} from '@bambalina/core/validation/scalars';
 import {useState} from 'react';
 import {z} from 'zod';
 import {useForm, type Form} from '../../hooks/useForm';
-import {useLeaveSavedForm} from '../../hooks/useLeaveSavedForm';
-import {useSaveEdit} from '../../hooks/useSaveEdit';
+import {useLeaveSavedForm} from '../../hooks/editor/useLeaveSavedForm';
+import {useSaveEdit} from '../../hooks/editor/useSaveEdit';
 import {useServices} from '../../hooks/useServices';
-import {useWriteCatalogue} from '../../hooks/useWriteCatalogue';
+import {useWriteCatalogue} from '../../hooks/editor/useWriteCatalogue';
 import {EVENING_TIMES} from './curtainTimes';
 
 const scheduleFormSchema = z.object({

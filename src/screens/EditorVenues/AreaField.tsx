@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {TextField} from '../../components/TextField';
-import {useAreas} from '../../hooks/useEditorRecords';
+import {useAreas} from '../../hooks/editor/useEditorRecords';
 import {layout} from '../../styles/layout';
 
 interface AreaFieldProps {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {RecordScreen} from '../../components/editor/RecordScreen';
-import {useVenueRecord} from '../../hooks/useEditorRecords';
-import {useLeaveSavedForm} from '../../hooks/useLeaveSavedForm';
+import {useVenueRecord} from '../../hooks/editor/useEditorRecords';
+import {useLeaveSavedForm} from '../../hooks/editor/useLeaveSavedForm';
 import type {ScreenProps} from '../../navigation/routes';
 import {VenueForm} from './VenueForm';
 

@@ -5,7 +5,7 @@ import {MarketFilter} from '../../components/editor/MarketFilter';
 import {RecordList} from '../../components/editor/RecordList';
 import {VenueRecordRow} from '../../components/editor/VenueRecordRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useVenueRecords} from '../../hooks/useEditorRecords';
+import {useVenueRecords} from '../../hooks/editor/useEditorRecords';
 import type {ScreenProps} from '../../navigation/routes';
 
 export function EditorVenuesScreen({navigation}: ScreenProps<'EditorVenues'>) {

@@ -12,9 +12,9 @@ import {
 import type {VenueRecord} from '@bambalina/core/editor/records';
 import {useState} from 'react';
 import {useForm} from '../../hooks/useForm';
-import {useSaveEdit} from '../../hooks/useSaveEdit';
+import {useSaveEdit} from '../../hooks/editor/useSaveEdit';
 import {useServices} from '../../hooks/useServices';
-import {useWriteCatalogue} from '../../hooks/useWriteCatalogue';
+import {useWriteCatalogue} from '../../hooks/editor/useWriteCatalogue';
 
 const venueFormSchema = venueFieldsSchema.extend({
   area: createOptionalTextSchema(areaSchema),

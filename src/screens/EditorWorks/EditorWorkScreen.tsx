@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {RecordScreen} from '../../components/editor/RecordScreen';
-import {useWorkRecord} from '../../hooks/useEditorRecords';
-import {useLeaveSavedForm} from '../../hooks/useLeaveSavedForm';
+import {useWorkRecord} from '../../hooks/editor/useEditorRecords';
+import {useLeaveSavedForm} from '../../hooks/editor/useLeaveSavedForm';
 import type {ScreenProps} from '../../navigation/routes';
 import {WorkForm} from './WorkForm';
 

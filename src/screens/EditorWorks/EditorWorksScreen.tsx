@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {RecordList} from '../../components/editor/RecordList';
 import {WorkRecordRow} from '../../components/editor/WorkRecordRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useWorkRecords} from '../../hooks/useEditorRecords';
+import {useWorkRecords} from '../../hooks/editor/useEditorRecords';
 import type {ScreenProps} from '../../navigation/routes';
 
 export function EditorWorksScreen({navigation}: ScreenProps<'EditorWorks'>) {

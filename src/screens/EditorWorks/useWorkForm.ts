@@ -2,9 +2,9 @@ import {workFieldsSchema} from '@bambalina/core/editor/fields';
 import type {WorkRecord} from '@bambalina/core/editor/records';
 import {useState} from 'react';
 import {useForm} from '../../hooks/useForm';
-import {useSaveEdit} from '../../hooks/useSaveEdit';
+import {useSaveEdit} from '../../hooks/editor/useSaveEdit';
 import {useServices} from '../../hooks/useServices';
-import {useWriteCatalogue} from '../../hooks/useWriteCatalogue';
+import {useWriteCatalogue} from '../../hooks/editor/useWriteCatalogue';
 
 const workFormSchema = workFieldsSchema.required();
 

@@ -9,12 +9,9 @@ import type {SeenEntry} from '../../services/diaryLists';
 import {BrowsePrompt} from './BrowsePrompt';
 import {DiaryList} from './DiaryList';
 import {DiaryRow} from './DiaryRow';
+import {NoFilterMatches} from './NoFilterMatches';
 import {RankingHeader} from './RankingHeader';
-import {
-  NoFilterMatches,
-  SeenFilters,
-  type SeenFilterProps,
-} from './SeenFilters';
+import {SeenFilters, type SeenFilterProps} from './SeenFilters';
 
 function renderItem({item, index}: {item: SeenEntry; index: number}) {
   return <RankingRow entry={item} rank={index + 1} />;

@@ -1,13 +1,8 @@
 import {MARKET_NAMES, MARKETS} from '@bambalina/core/catalogue/markets';
-import {
-  EMPTY_SEEN_FILTER,
-  listSeenYears,
-  type SeenFilter,
-} from '@bambalina/core/diary/seenList';
+import {listSeenYears, type SeenFilter} from '@bambalina/core/diary/seenList';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
 import {MenuChip} from '../../components/MenuChip';
 import type {SeenEntry} from '../../services/diaryLists';
 import {layout} from '../../styles/layout';
@@ -46,23 +41,6 @@ export function SeenFilters({
         onChange={market => onFilterChange({...filter, market})}
       />
     </View>
-  );
-}
-
-export function NoFilterMatches({
-  onFilterChange,
-}: Pick<SeenFilterProps, 'onFilterChange'>) {
-  const {t} = useTranslation();
-  return (
-    <EmptyState
-      art="seat"
-      ghost={t('lists.filters.emptyGhost')}
-      message={t('lists.filters.empty')}
-      action={{
-        label: t('lists.filters.clear'),
-        onPress: () => onFilterChange(EMPTY_SEEN_FILTER),
-      }}
-    />
   );
 }
 

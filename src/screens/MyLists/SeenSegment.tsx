@@ -16,11 +16,8 @@ import type {SeenEntry} from '../../services/diaryLists';
 import {spacing} from '../../styles/theme';
 import {DiaryList} from './DiaryList';
 import {ListSummary} from './ListSummary';
-import {
-  NoFilterMatches,
-  SeenFilters,
-  type SeenFilterProps,
-} from './SeenFilters';
+import {NoFilterMatches} from './NoFilterMatches';
+import {SeenFilters, type SeenFilterProps} from './SeenFilters';
 import {VisitRow} from './VisitRow';
 
 type SeenItem = MonthHeading | SeenVisit<SeenEntry>;

@@ -43,7 +43,7 @@ export function OwnEntryCard({
         <ScoreBadge score={entry.score} />
       </View>
       {visits.slice(0, visitLimit).map(visit => (
-        <VisitRow key={visit.id} productionId={productionId} visit={visit} />
+        <VisitLink key={visit.id} productionId={productionId} visit={visit} />
       ))}
       {visits.length > visitLimit && (
         <Button
@@ -56,7 +56,13 @@ export function OwnEntryCard({
   );
 }
 
-function VisitRow({productionId, visit}: {productionId: string; visit: Visit}) {
+function VisitLink({
+  productionId,
+  visit,
+}: {
+  productionId: string;
+  visit: Visit;
+}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
   const navigation = useAppNavigation();

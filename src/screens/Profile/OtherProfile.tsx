@@ -1,9 +1,7 @@
 import type {Profile} from '@bambalina/core/social/profile';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
-import {NoticeCard} from '../../components/NoticeCard';
 import {FollowButton} from '../../components/people/FollowButton';
-import {UnblockButton} from '../../components/people/UnblockButton';
 import {ScrollContent} from '../../components/ScrollContent';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useUserEntries} from '../../hooks/useEntries';
@@ -50,17 +48,6 @@ export function OtherProfile({profile, refetchProfile}: OtherProfileProps) {
         emptyMessage={t('profile.noEntries')}
         onSeeAll={openLog}
       />
-    </ScrollContent>
-  );
-}
-
-export function BlockedProfile({profile}: {profile: Profile}) {
-  const {t} = useTranslation();
-  return (
-    <ScrollContent>
-      <ProfileIdentity user={profile} />
-      <NoticeCard message={t('profile.blockedNotice')} />
-      <UnblockButton user={profile} />
     </ScrollContent>
   );
 }

@@ -8,7 +8,8 @@ import {useCurrentUser} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {isNotFoundError} from '../../services/apiErrors';
 import {BlockButton} from './BlockButton';
-import {BlockedProfile, OtherProfile} from './OtherProfile';
+import {BlockedProfile} from './BlockedProfile';
+import {OtherProfile} from './OtherProfile';
 import {OwnProfile} from './OwnProfile';
 
 export function UserScreen({route}: ScreenProps<'User'>) {

@@ -1,6 +1,6 @@
-import type {ApiClient} from '../services/apiClient';
-import {catalogueKeys, viewerKeys} from '../services/queryKeys';
-import {useServices} from './useServices';
+import type {ApiClient} from '../../services/apiClient';
+import {catalogueKeys, viewerKeys} from '../../services/queryKeys';
+import {useServices} from '../useServices';
 
 /** Returns `api.call` for an editor's write, which makes every list of cards stale. */
 export function useWriteCatalogue(): ApiClient['call'] {

@@ -1,7 +1,7 @@
 import type {ProductionFields} from '@bambalina/core/editor/fields';
 import type {ProductionRecord} from '@bambalina/core/editor/records';
 import {useSaveEdit} from './useSaveEdit';
-import {useServices} from './useServices';
+import {useServices} from '../useServices';
 import {useWriteCatalogue} from './useWriteCatalogue';
 
 /** `useSaveEdit` for a production. */

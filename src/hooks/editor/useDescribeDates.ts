@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useFormatter} from './useFormatter';
+import {useFormatter} from '../useFormatter';
 
 /** Returns a function that words a run or a repeat. A null `lastDate` is open-ended. */
 export function useDescribeDates() {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useAppNavigation} from '../navigation/routes';
-import {useToast} from './useToast';
+import {useAppNavigation} from '../../navigation/routes';
+import {useToast} from '../useToast';
 
 export function useLeaveSavedForm(): () => void {
   const {t} = useTranslation();

@@ -5,7 +5,7 @@ import {
 } from '@bambalina/core/editor/changedFields';
 import type {Removals} from '@bambalina/core/editor/queries';
 import {useTranslation} from 'react-i18next';
-import {RefusalError} from '../services/apiErrors';
+import {RefusalError} from '../../services/apiErrors';
 import {useConfirmation} from './useConfirmation';
 import {useDescribeRemovals} from './useDescribeRemovals';
 

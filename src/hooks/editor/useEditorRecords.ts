@@ -2,11 +2,11 @@ import type {Page} from '@bambalina/core/api/pagination';
 import type {RouteName} from '@bambalina/core/api/routes';
 import type {Market} from '@bambalina/core/catalogue/markets';
 import {skipToken, useQuery} from '@tanstack/react-query';
-import type {ApiClient, RouteInput} from '../services/apiClient';
-import {viewerKeys} from '../services/queryKeys';
-import {usePagedQuery} from './usePagedQuery';
-import {useServices} from './useServices';
-import {useUserId} from './useSession';
+import type {ApiClient, RouteInput} from '../../services/apiClient';
+import {viewerKeys} from '../../services/queryKeys';
+import {usePagedQuery} from '../usePagedQuery';
+import {useServices} from '../useServices';
+import {useUserId} from '../useSession';
 
 function useEditorKey(name: string, input: unknown) {
   return [...viewerKeys.root(useUserId()), 'editor', name, input];

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useRunSignedIn} from '../hooks/useSession';
-import {useAppNavigation} from '../navigation/routes';
-import {layout} from '../styles/layout';
-import {sizes, spacing} from '../styles/theme';
-import {AppText} from './AppText';
-import {Icon} from './Icon';
-import {Touchable} from './Touchable';
+import {useRunSignedIn} from '../../hooks/useSession';
+import {useAppNavigation} from '../../navigation/routes';
+import {layout} from '../../styles/layout';
+import {sizes, spacing} from '../../styles/theme';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {Touchable} from '../Touchable';
 
 export function ReportButton({reviewId}: {reviewId: string}) {
   const {t} = useTranslation();

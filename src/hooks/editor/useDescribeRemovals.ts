@@ -1,6 +1,6 @@
 import type {Removals} from '@bambalina/core/editor/queries';
 import {useTranslation} from 'react-i18next';
-import {useFormatter} from './useFormatter';
+import {useFormatter} from '../useFormatter';
 
 /** Returns a function that gives the sentence to show for a dry run's outcome. */
 export function useDescribeRemovals(): (removals: Removals) => string {

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {ConfirmSheetProps} from '../components/ConfirmSheet';
+import type {ConfirmSheetProps} from '../../components/ConfirmSheet';
 
 type Question = Pick<ConfirmSheetProps, 'title' | 'message' | 'confirmLabel'>;
 
