@@ -173,3 +173,40 @@ test('Seen it again adds a visit with its private note', async ({
     visits: [{note: 'Row F'}, {seenOn: '2020-12-20', note: null}],
   });
 });
+
+test('the rail of other versions shows a new rating on going back', async ({
+  page,
+  server,
+}) => {
+  await server.createProduction({
+    work: production.work,
+    versionLabel: '2020 tour',
+  });
+  await signIn(page, server, user, detailPath);
+  await getButton(page, /2020 tour/).click();
+
+  await rateProduction(page, 9);
+  await getVisibleText(page, '9.0 (1 rating)').waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /2020 tour/)).toContainText('9.0');
+});
+
+test('a sheet that cannot be stored stays open and says why', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, server, user, detailPath);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = IDBObjectStore.prototype.put = () => {
+      throw new Error('Storage quota exceeded.');
+    };
+  });
+
+  await rateProduction(page, 9);
+
+  await expect(page.getByRole('alert')).toContainText(
+    'couldn’t be saved on this phone',
+  );
+  await expect(getScoreTile(page, 9)).toBeChecked();
+});

@@ -88,6 +88,7 @@ export function createDiaryCache(
     void queryClient.invalidateQueries({
       queryKey: catalogueKeys.venue(production.venue.id),
     });
+    void queryClient.invalidateQueries({queryKey: catalogueKeys.allVersions});
     await persisters.recent.persistQueryByKey(detailKey, queryClient);
     if (listing) {
       await persisters.permanent.persistQueryByKey(listingKey, queryClient);

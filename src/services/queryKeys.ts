@@ -9,6 +9,7 @@ export const catalogueKeys = {
   venue: (venueId: string) => ['catalogue', 'venue', venueId] as const,
   performances: (productionId: string, month: string) =>
     ['catalogue', 'performances', productionId, month] as const,
+  allVersions: ['catalogue', 'versions'] as const,
   versions: (productionId: string) =>
     ['catalogue', 'versions', productionId] as const,
   search: (query: string) => ['catalogue', 'search', query] as const,
