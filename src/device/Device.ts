@@ -1,7 +1,7 @@
 import type {ComponentType} from 'react';
 import type {ImageStyle, StyleProp, View, ViewStyle} from 'react-native';
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export interface Storage {
   getItem(key: string): Promise<string | null>;

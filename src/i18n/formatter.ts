@@ -24,7 +24,7 @@ const DATE_STYLES = {
   weekdayShort: {weekday: 'short'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 const REFERENCE_SUNDAY = '2023-01-01';
 const RELATIVE_TIME_LIMIT_MS = 7 * DAY_MS;

@@ -96,3 +96,12 @@ test('a write that sign-out discards before its first attempt is never sent', as
 
   expect(phone.network.writes).toEqual([]);
 });
+
+test('a sign-out on a full disk still removes the token', async () => {
+  phone.storage.setItem = () => Promise.reject(new Error('Disk is full.'));
+  await expect(phone.services.session.wipe(user.id)).rejects.toThrow();
+
+  await phone.restart();
+
+  expect(phone.services.session.getToken()).toBeNull();
+});

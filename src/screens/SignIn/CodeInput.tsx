@@ -21,6 +21,7 @@ export function CodeInput({onChange, onSubmit}: CodeInputProps) {
         'aria-label': t('signIn.code'),
         keyboardAppearance: 'dark',
         caretHidden: true,
+        style: styles.input,
         onSubmitEditing: onSubmit,
       }}
       textProps={{maxFontSizeMultiplier: 1.4}}
@@ -35,6 +36,8 @@ export function CodeInput({onChange, onSubmit}: CodeInputProps) {
 }
 
 const styles = StyleSheet.create({
+  // The library's opacity of 0 on Android hides the field from TalkBack.
+  input: {opacity: 0.02, color: 'transparent'},
   cells: {justifyContent: 'center', gap: spacing.sm},
   cell: {
     flex: 1,
