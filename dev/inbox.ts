@@ -18,6 +18,7 @@ export async function startInbox(): Promise<Inbox> {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, session, done) {
       simpleParser(stream).then(({subject = '', text = ''}) => {

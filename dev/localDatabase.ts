@@ -39,7 +39,7 @@ function explainFailure(error: unknown): string {
   }
 }
 
-async function runAdminQuery(text: string, values?: string[]) {
+export async function runAdminQuery(text: string, values?: string[]) {
   const client = new pg.Client({
     connectionString: getServerUrl().href,
     connectionTimeoutMillis: 10_000,

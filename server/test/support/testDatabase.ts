@@ -1,5 +1,9 @@
 import {randomBytes} from 'node:crypto';
-import {dropDatabase, ensureDatabase} from '../../../dev/localDatabase';
+import {
+  dropDatabase,
+  ensureDatabase,
+  runAdminQuery,
+} from '../../../dev/localDatabase';
 import {connectDatabase} from '../../src/database/connection';
 import {migrateDatabase} from '../../src/database/migrate';
 import {createLogger} from '../../src/logger';
@@ -10,6 +14,8 @@ export async function createTestDatabase(
 ) {
   const name = `bambalina_test_${randomBytes(6).toString('hex')}`;
   const url = await ensureDatabase(name, templateName);
+  // Only a crash of PostgreSQL itself can lose a commit that skips the fsync.
+  await runAdminQuery(`alter database ${name} set synchronous_commit = off`);
   return {name, url, drop: () => dropDatabase(name)};
 }
 
