@@ -11,7 +11,16 @@ export type PooledDatabase = Database & {$client: pg.Pool};
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 8000;
 
-export function wrapClient<Client extends pg.Pool | pg.PoolClient>(
+/**
+ * A network partition closes no socket. Without these, its queries would occupy
+ * the pool, and its transactions would hold their locks, until TCP times out.
+ */
+export const QUERY_TIMEOUTS: pg.PoolConfig = {
+  query_timeout: 30_000,
+  idle_in_transaction_session_timeout: 30_000,
+};
+
+export function wrapClient<Client extends pg.Pool | pg.PoolClient | pg.Client>(
   client: Client,
 ) {
   return drizzle({client, casing: 'snake_case'});
@@ -20,12 +29,14 @@ export function wrapClient<Client extends pg.Pool | pg.PoolClient>(
 export function connectDatabase(
   databaseUrl: string,
   logger: Logger,
+  poolOptions?: pg.PoolConfig,
 ): PooledDatabase {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    ...poolOptions,
   });
   // An 'error' event without a listener would end the process. The pool emits
   // one for an idle client, in addition to the client's own.

@@ -1,6 +1,8 @@
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import {runMigrations} from 'graphile-worker';
+import pg from 'pg';
 import type {Logger} from 'pino';
+import {describeError} from '../describeError';
 import {createWorkerLogger} from '../jobs/workerLogger';
 import {MIGRATIONS_DIRECTORY} from '../paths';
 import {wrapClient, type PooledDatabase} from './connection';
@@ -10,7 +12,12 @@ export async function migrateDatabase(
   db: PooledDatabase,
   logger: Logger,
 ): Promise<void> {
-  const client = await db.$client.connect();
+  // An upgrade may build a large index, so this connection has no query timeout.
+  const client = new pg.Client({...db.$client.options, query_timeout: 0});
+  client.on('error', err => logger.warn({err}, 'database connection lost'));
+  await client.connect().catch((error: unknown) => {
+    throw new Error(`Cannot connect to DATABASE_URL: ${describeError(error)}`);
+  });
   try {
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
     await migrate(wrapClient(client), {migrationsFolder: MIGRATIONS_DIRECTORY});
@@ -20,6 +27,6 @@ export async function migrateDatabase(
     });
   } finally {
     // Closing the connection releases the lock.
-    client.release(true);
+    await client.end();
   }
 }

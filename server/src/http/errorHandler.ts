@@ -4,6 +4,7 @@ import type {
   FastifyReply,
   FastifyRequest,
 } from 'fastify';
+import {isDatabaseUnavailable} from '../database/isDatabaseUnavailable';
 import {commonErrors, HttpError} from './errors';
 import {getRequestLanguage} from './requestLanguage';
 
@@ -18,8 +19,11 @@ function toHttpError(error: FastifyError): HttpError {
   if (statusCode === 415) {
     return commonErrors.unsupportedMediaType();
   }
-  return statusCode < 500
-    ? commonErrors.malformedRequest()
+  if (statusCode < 500) {
+    return commonErrors.malformedRequest();
+  }
+  return isDatabaseUnavailable(error)
+    ? commonErrors.unavailable({cause: error})
     : commonErrors.internal({cause: error});
 }
 
