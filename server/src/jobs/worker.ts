@@ -1,5 +1,6 @@
 import {parseCronItems, run, type Runner} from 'graphile-worker';
 import type {ServerContext} from '../context';
+import {startLockExpiry} from './recovery';
 import {createTaskList, HOURLY_TASKS} from './tasks';
 import {createWorkerLogger} from './workerLogger';
 
@@ -20,6 +21,7 @@ export async function startWorker(context: ServerContext): Promise<Runner> {
       })),
     ),
   });
+  await startLockExpiry(context, runner);
   for (const task of HOURLY_TASKS) {
     await runner.addJob(task, {}, {jobKey: task});
   }
