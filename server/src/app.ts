@@ -1,3 +1,4 @@
+import {SECOND_MS} from '@bambalina/core/time/durations';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
@@ -10,6 +11,7 @@ import type {ServerContext} from './context';
 import {createHandlers} from './handlers';
 import {registerAccessControl} from './http/accessControl';
 import {MAX_JSON_BYTES, registerBodyParsers} from './http/bodyParsers';
+import {registerConnectionDraining} from './http/connectionDraining';
 import {registerErrorHandlers, sendError} from './http/errorHandler';
 import {registerOpenApi} from './http/openApi';
 import {registerRoutes} from './http/registerRoutes';
@@ -20,6 +22,7 @@ export async function buildApp(
   context: ServerContext,
 ): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
+  const requestTimeout = context.limits.requestTimeoutMs;
   const app = Fastify({
     loggerInstance,
     // Fastify's own request log holds the query string, which may hold an address.
@@ -27,9 +30,15 @@ export async function buildApp(
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: context.settings.TRUST_PROXY,
     frameworkErrors: sendError,
+    requestTimeout,
+    // Node derives its headers timeout from the value given to its constructor.
+    http: {requestTimeout, connectionsCheckingInterval: SECOND_MS},
+    // The pool closes after the last connection, so a late request can be served.
+    return503OnClosing: false,
   });
   registerErrorHandlers(app);
   registerRequestLog(app);
+  registerConnectionDraining(app);
   await app.register(helmet, {contentSecurityPolicy: CONTENT_SECURITY_POLICY});
   await app.register(etag, {weak: true});
   await app.register(compress, {

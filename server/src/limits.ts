@@ -1,4 +1,9 @@
-import {DAY_MS, HOUR_MS} from '@bambalina/core/time/durations';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@bambalina/core/time/durations';
 
 export interface Quota {
   maxCount: number;
@@ -6,6 +11,10 @@ export interface Quota {
 }
 
 export const DEFAULT_LIMITS = {
+  /** The time to receive a whole request. It equals the app's upload timeout. */
+  requestTimeoutMs: 2 * MINUTE_MS,
+  /** Without it, a stalled push service would occupy every job slot. */
+  pushTimeoutMs: 5 * SECOND_MS,
   /** Request rates are counted in each process's memory. */
   userRequestsPerMinute: 600,
   guestRequestsPerMinute: 1200,

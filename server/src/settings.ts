@@ -35,6 +35,12 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
+  SHUTDOWN_TIMEOUT_SECONDS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(3600)
+    .default(25),
   CONTACT_EMAIL: z.email().optional(),
   APPLE_TEAM_ID: z
     .string()

@@ -1,9 +1,11 @@
+import {SECOND_MS} from '@bambalina/core/time/durations';
 import {buildApp} from './app';
 import type {ServerContext, ServerDependencies} from './context';
-import {connectDatabase} from './database/connection';
+import {connectDatabase, QUERY_TIMEOUTS} from './database/connection';
 import {migrateDatabase} from './database/migrate';
 import {exitWithError} from './exitWithError';
 import {startWorker} from './jobs/worker';
+import {withTimeout} from './withTimeout';
 
 export interface RunningServer {
   url: string;
@@ -17,26 +19,36 @@ export async function startServer(
   dependencies: ServerDependencies,
 ): Promise<RunningServer> {
   const {settings, logger} = dependencies;
-  const db = connectDatabase(settings.DATABASE_URL, logger);
+  const db = connectDatabase(settings.DATABASE_URL, logger, QUERY_TIMEOUTS);
   const context = {...dependencies, db};
   await migrateDatabase(db, logger);
   const app = await buildApp(context);
   const worker = await startWorker(context);
   const url = await app.listen({host: settings.HOST, port: settings.PORT});
+
+  async function drainServer(): Promise<void> {
+    logger.info('server stopping');
+    await Promise.all([app.close(), worker.stop()]);
+    await db.$client.end();
+  }
+
+  const shutdownTimeoutMs = settings.SHUTDOWN_TIMEOUT_SECONDS * SECOND_MS;
   return {
     url,
     context,
-    async stop() {
-      await Promise.all([app.close(), worker.stop()]);
-      await db.$client.end();
-    },
+    stop: () => withTimeout(drainServer(), shutdownTimeoutMs, 'Shutdown'),
   };
 }
 
+/** Ignores repeats: npm forwards a signal that its whole process group also receives. */
 export function stopOnSignals(stop: () => Promise<void>): void {
+  let isStopping = false;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
-      stop().then(() => process.exit(0), exitWithError);
+    process.on(signal, () => {
+      if (!isStopping) {
+        isStopping = true;
+        stop().then(() => process.exit(0), exitWithError);
+      }
     });
   }
 }

@@ -7,6 +7,7 @@ import {productions} from '../catalogue/tables';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {logEntries} from '../diary/tables';
+import {withTimeout} from '../withTimeout';
 import {buildFollowMessage, buildLikeMessage} from './pushMessages';
 import {notifications, pushTokens} from './tables';
 
@@ -22,13 +23,17 @@ const actors = alias(users, 'actors');
 
 /** The push job. It sends nothing if the token has left the recipient since. */
 export async function sendPush(
-  {db, push}: ServerContext,
+  {db, push, limits}: ServerContext,
   payload: unknown,
 ): Promise<void> {
   const [delivery] = await selectDelivery(db, payloadSchema.parse(payload));
   const message = delivery && buildMessage(delivery);
-  if (message) {
-    await push?.send(delivery.device, message);
+  if (message && push) {
+    await withTimeout(
+      push.send(delivery.device, message),
+      limits.pushTimeoutMs,
+      'Push',
+    );
   }
 }
 
