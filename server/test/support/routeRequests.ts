@@ -13,7 +13,7 @@ export async function listStoredIds(server) {
     ({table_name}) =>
       `(select id::text from ${table_name} limit ${MAX_IDS_PER_TABLE})`,
   );
-  return (await server.query(selects.join(' union '))).map(({id}) => id);
+  return (await server.query(selects.join(' union all '))).map(({id}) => id);
 }
 
 function listAcceptedValues(fieldSchema, candidates) {
