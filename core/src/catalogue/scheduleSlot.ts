@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {localTimeSchema} from '../validation/scalars';
 
+/** How far ahead a weekly repeat generates performances. */
+export const HORIZON_DAY_COUNT = 26 * 7;
+
 /** Monday is 1 and Sunday is 7. */
 export const weekdaySchema = z.int().min(1).max(7);
 

@@ -1,10 +1,11 @@
 import {MARKET_TIMEZONES, type Market} from '@bambalina/core/catalogue/markets';
-import type {ScheduleSlot} from '@bambalina/core/catalogue/scheduleSlot';
+import {
+  HORIZON_DAY_COUNT,
+  type ScheduleSlot,
+} from '@bambalina/core/catalogue/scheduleSlot';
 import type {RunDates} from '@bambalina/core/catalogue/status';
 import {addDaysToDate, getWeekday} from '@bambalina/core/time/localDate';
 import {getZonedDate, resolveLocalTime} from '../time/zonedTime';
-
-const HORIZON_DAY_COUNT = 26 * 7;
 
 export interface ScheduleInRun extends RunDates {
   market: Market;
