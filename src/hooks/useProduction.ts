@@ -2,7 +2,9 @@ import {
   hasDetail,
   type ProductionDetail,
 } from '@bambalina/core/catalogue/production';
-import {useQuery} from '@tanstack/react-query';
+import {getMonth} from '@bambalina/core/time/month';
+import {queryOptions, useQuery} from '@tanstack/react-query';
+import type {ApiClient} from '../services/apiClient';
 import {findCachedCard} from '../services/cachedCards';
 import {catalogueKeys} from '../services/queryKeys';
 import {useDiaryItem} from './useDiary';
@@ -39,17 +41,36 @@ export function useProduction(productionId: string) {
 
 export type ProductionQuery = ReturnType<typeof useProduction>;
 
-export function useMonthStartTimes(productionId: string, month: string) {
-  const {api} = useServices();
-  return useQuery({
+function getMonthPerformancesOptions(
+  api: ApiClient,
+  productionId: string,
+  month: string,
+) {
+  return queryOptions({
     queryKey: catalogueKeys.performances(productionId, month),
     queryFn: () =>
       api.call('listMonthPerformances', {
         params: {id: productionId},
         query: {month},
       }),
+  });
+}
+
+export function useMonthStartTimes(productionId: string, month: string) {
+  const {api} = useServices();
+  return useQuery({
+    ...getMonthPerformancesOptions(api, productionId, month),
     select: ({items}) => items.map(({startsAt}) => startsAt),
   });
+}
+
+export function usePerformanceId(productionId: string, startTime: string) {
+  const {api} = useServices();
+  return useQuery({
+    ...getMonthPerformancesOptions(api, productionId, getMonth(startTime)),
+    select: ({items}) => items.find(({startsAt}) => startsAt === startTime)?.id,
+    refetchOnMount: false,
+  }).data;
 }
 
 export function useOtherVersions(productionId: string) {
