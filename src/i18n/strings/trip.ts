@@ -27,6 +27,7 @@ export const trip = defineStrings({
     },
     planForMe: 'Plan for me',
     addToCalendar: 'Add to calendar',
+    addToCalendarShort: 'Add to calendar',
     plannedCount_one: '{{plannedCount}} of {{count}} show planned',
     plannedCount_other: '{{plannedCount}} of {{count}} shows planned',
     explanation:
@@ -101,6 +102,7 @@ export const trip = defineStrings({
     },
     planForMe: 'Armar mi plan',
     addToCalendar: 'Agregar al calendario',
+    addToCalendarShort: 'Agendar',
     plannedCount_one: '{{plannedCount}} de {{count}} obra en el plan',
     plannedCount_other: '{{plannedCount}} de {{count}} obras en el plan',
     explanation:

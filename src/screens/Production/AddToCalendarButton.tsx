@@ -1,10 +1,10 @@
 import {getLocalDate} from '@bambalina/core/time/startTime';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {useSharePerformanceCalendar} from '../../hooks/useCalendarFile';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePerformanceId} from '../../hooks/useProduction';
-import {layout} from '../../styles/layout';
 
 interface AddToCalendarButtonProps {
   productionId: string;
@@ -22,7 +22,7 @@ export function AddToCalendarButton({
   if (performanceId === undefined) {
     return null;
   }
-  const label = t('trip.addToCalendar');
+  const label = t('trip.addToCalendarShort');
   return (
     <Button
       variant="link"
@@ -31,7 +31,11 @@ export function AddToCalendarButton({
       aria-label={`${label}: ${formatStartTime(startTime, 'weekdayDayMonth')}`}
       isBusy={sharing.isPending}
       onPress={() => sharing.mutate(performanceId)}
-      style={layout.shrink}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: {maxWidth: '55%', paddingHorizontal: 0},
+});

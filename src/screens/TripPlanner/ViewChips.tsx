@@ -1,4 +1,5 @@
 import {listTripDates, type TripRange} from '@bambalina/core/trips/tripRange';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../components/Chip';
@@ -6,6 +7,8 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {capitalizeText} from '../../i18n/capitalizeText';
 import {sizes} from '../../styles/theme';
 import {ALL_DAYS_VIEW, PLAN_VIEW} from './agendaItems';
+
+const SELECTED_CHIP_INSET = 120;
 
 interface ViewChipsProps {
   trip: TripRange;
@@ -16,6 +19,15 @@ interface ViewChipsProps {
 export function ViewChips({trip, value, onChange}: ViewChipsProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
+  const scrollRef = useRef<ScrollView>(null);
+  const chipOffsets = useRef(new Map<string, number>());
+
+  // The list also selects views, whose chips may be scrolled out of sight.
+  useEffect(() => {
+    const offset = chipOffsets.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({x: Math.max(0, offset - SELECTED_CHIP_INSET)});
+  }, [value]);
+
   const options = [
     {view: PLAN_VIEW, label: t('trip.views.plan')},
     {view: ALL_DAYS_VIEW, label: t('trip.views.allDays')},
@@ -26,6 +38,7 @@ export function ViewChips({trip, value, onChange}: ViewChipsProps) {
   ];
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={t('trip.views.label')}
@@ -39,6 +52,9 @@ export function ViewChips({trip, value, onChange}: ViewChipsProps) {
           label={label}
           isSelected={view === value}
           onPress={() => onChange(view)}
+          onLayout={({nativeEvent}) =>
+            chipOffsets.current.set(view, nativeEvent.layout.x)
+          }
         />
       ))}
     </ScrollView>
