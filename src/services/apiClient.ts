@@ -19,9 +19,9 @@ const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 export type RouteInput<Name extends RouteName> = {
-  [Part in keyof Routes[Name] & ('params' | 'query' | 'body')]: z.input<
-    Routes[Name][Part]
-  >;
+  [
+    Part in keyof Routes[Name] & ('params' | 'query' | 'body' | 'options')
+  ]: z.input<Routes[Name][Part]>;
 } & (Routes[Name] extends {upload: true} ? {file: PickedFile} : unknown);
 
 interface CallOptions {
@@ -35,6 +35,7 @@ interface UntypedInput extends CallOptions {
   query?: object;
   body?: unknown;
   file?: PickedFile;
+  options?: unknown;
 }
 
 export interface ApiClient {
@@ -59,6 +60,14 @@ function buildPath(
   return pattern.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(params[name] ?? ''),
   );
+}
+
+function buildFormData({file, options}: UntypedInput): FormData | undefined {
+  const formData = file?.toFormData();
+  if (options !== undefined) {
+    formData?.append('options', JSON.stringify(options));
+  }
+  return formData;
 }
 
 function toResponseError({status, data, headers}: AxiosResponse): Error {
@@ -119,7 +128,7 @@ export function createApiClient({
         url: buildPath(route.path, input.params),
         params: input.query,
         data:
-          input.file?.toFormData() ??
+          buildFormData(input) ??
           input.body ??
           (route.method === 'GET' ? undefined : {}),
         headers: {

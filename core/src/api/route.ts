@@ -20,6 +20,8 @@ export interface Route {
   body?: z.ZodType;
   /** The request body is multipart, with one file in the field `file`. */
   upload?: true;
+  /** Sent with an upload, as JSON in the multipart field `options`. */
+  options?: z.ZodType;
   response: z.ZodType;
   /** Set when the response is a file. The app's client returns it as text. */
   responseContentType?: string;

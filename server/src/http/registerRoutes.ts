@@ -16,6 +16,13 @@ function buildSecurity(access: Access): FastifySchema['security'] {
   return access === 'optional' ? [{}, {bearer: []}] : [{bearer: []}];
 }
 
+function describeUpload({options}: Route): string {
+  const optionsText = options
+    ? ', and optional JSON in the field `options`'
+    : '';
+  return `Takes multipart/form-data with one file in the field \`file\`${optionsText}.`;
+}
+
 function buildSchema(name: string, route: Route): FastifySchema {
   return {
     operationId: name,
@@ -24,10 +31,7 @@ function buildSchema(name: string, route: Route): FastifySchema {
     ...(route.params && {params: route.params}),
     ...(route.query && {querystring: route.query}),
     ...(route.body && {body: route.body}),
-    ...(route.upload && {
-      description:
-        'Takes multipart/form-data with one file in the field `file`.',
-    }),
+    ...(route.upload && {description: describeUpload(route)}),
     ...(route.responseContentType && {produces: [route.responseContentType]}),
     response: {200: route.response, default: errorResponseSchema},
   };

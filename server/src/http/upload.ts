@@ -3,9 +3,12 @@ import {
   UPLOAD_TOO_LARGE_MESSAGE,
 } from '@bambalina/core/api/upload';
 import type {FastifyRequest} from 'fastify';
+import type {z} from 'zod';
 import {commonErrors, defineError} from './errors';
+import {createInputError} from './validation';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+const MAX_OPTIONS_BYTES = 1024 * 1024;
 
 const uploadErrors = {
   fileTooLarge: defineError(413, 'file_too_large', UPLOAD_TOO_LARGE_MESSAGE),
@@ -18,6 +21,8 @@ const uploadErrors = {
 export interface UploadedFile {
   name: string;
   bytes: Buffer;
+  /** The field `options`, parsed from JSON and not yet validated. */
+  options: unknown;
 }
 
 /** Reads the file of a route that has `upload: true`. */
@@ -26,14 +31,14 @@ export async function readUploadedFile(
 ): Promise<UploadedFile> {
   if (
     Number(request.headers['content-length']) >
-    MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
+    MAX_UPLOAD_BYTES + MAX_OPTIONS_BYTES + MULTIPART_OVERHEAD_BYTES
   ) {
     throw uploadErrors.fileTooLarge();
   }
   if (!request.isMultipart()) {
     throw commonErrors.unsupportedMediaType();
   }
-  const file = await readFirstFile(request).catch(() => {
+  const file = await readParts(request).catch(() => {
     throw commonErrors.malformedRequest();
   });
   if (!file) {
@@ -45,15 +50,39 @@ export async function readUploadedFile(
   return file;
 }
 
-async function readFirstFile(request: FastifyRequest) {
-  const part = await request.file({
-    limits: {fileSize: MAX_UPLOAD_BYTES, files: 1, parts: 10},
+export function parseUploadOptions<Schema extends z.ZodType>(
+  {options}: UploadedFile,
+  schema: Schema,
+): z.output<Schema> {
+  const result = schema.safeParse(options);
+  if (!result.success) {
+    throw createInputError(schema, options);
+  }
+  return result.data;
+}
+
+async function readParts(request: FastifyRequest) {
+  const partOptions = {
+    limits: {
+      fileSize: MAX_UPLOAD_BYTES,
+      fieldSize: MAX_OPTIONS_BYTES,
+      files: 1,
+      parts: 10,
+    },
     // The library's own error misses a file that is only just over the limit.
     throwFileSizeLimit: false,
-  });
-  if (!part) {
-    return undefined;
+  };
+  let file;
+  let options: unknown = {};
+  for await (const part of request.parts(partOptions)) {
+    if (part.type === 'file') {
+      const bytes = await part.toBuffer();
+      file = {name: part.filename, bytes, isTruncated: part.file.truncated};
+    } else if (part.fieldname === 'options') {
+      // The library has already parsed a part that is labelled as JSON.
+      options =
+        typeof part.value === 'string' ? JSON.parse(part.value) : part.value;
+    }
   }
-  const bytes = await part.toBuffer();
-  return {name: part.filename, bytes, isTruncated: part.file.truncated};
+  return file && {...file, options};
 }

@@ -25,20 +25,21 @@ function describeInvalidInput(
     .join(' ');
 }
 
+export function createInputError(schema: z.ZodType, input: unknown): HttpError {
+  return new HttpError(400, 'invalid_input', {
+    en: describeInvalidInput(schema, input, 'en'),
+    es: describeInvalidInput(schema, input, 'es'),
+  });
+}
+
 export function compileValidator({schema}: {schema: z.ZodType}) {
   return (requestPart: unknown) => {
     // A request without a body counts as one with no fields.
     const input = requestPart ?? {};
     const result = schema.safeParse(input);
-    if (result.success) {
-      return {value: result.data};
-    }
-    return {
-      error: new HttpError(400, 'invalid_input', {
-        en: describeInvalidInput(schema, input, 'en'),
-        es: describeInvalidInput(schema, input, 'es'),
-      }),
-    };
+    return result.success
+      ? {value: result.data}
+      : {error: createInputError(schema, input)};
   };
 }
 
