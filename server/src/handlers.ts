@@ -6,6 +6,7 @@ import type {ServerContext} from './context';
 import {createDiaryHandlers} from './diary/handlers';
 import {createEditorHandlers} from './editor/handlers';
 import {createHealthHandlers} from './health/handlers';
+import {createHistoryHandlers} from './history/handlers';
 import type {Handlers} from './http/handler';
 import {createImageHandlers} from './images/handlers';
 import {createModerationHandlers} from './moderation/handlers';
@@ -22,6 +23,7 @@ export function createHandlers(context: ServerContext): Handlers<Routes> {
     ...createAccountHandlers(context),
     ...createPasskeyHandlers(context),
     ...createDiaryHandlers(context),
+    ...createHistoryHandlers(context),
     ...createSocialHandlers(context),
     ...createNotificationHandlers(context),
     ...createModerationHandlers(context),

@@ -28,6 +28,7 @@ export const DEFAULT_LIMITS = {
     likesPerUser: {maxCount: 300, windowMs: HOUR_MS},
     likesPerTarget: {maxCount: 3, windowMs: DAY_MS},
     reportsPerUser: {maxCount: 20, windowMs: DAY_MS},
+    historyUploadsPerUser: {maxCount: 200, windowMs: HOUR_MS},
   } satisfies Record<string, Quota>,
 };
 

@@ -5,6 +5,7 @@ import {catalogueRoutes} from '../catalogue/routes';
 import {diaryRoutes} from '../diary/routes';
 import {editorRoutes} from '../editor/routes';
 import {healthRoutes} from '../health/routes';
+import {historyRoutes} from '../history/routes';
 import {imageRoutes} from '../images/routes';
 import {moderationRoutes} from '../moderation/routes';
 import {notificationRoutes} from '../notifications/routes';
@@ -19,6 +20,7 @@ export const routes = {
   ...accountRoutes,
   ...passkeyRoutes,
   ...diaryRoutes,
+  ...historyRoutes,
   ...socialRoutes,
   ...notificationRoutes,
   ...moderationRoutes,

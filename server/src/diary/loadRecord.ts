@@ -2,7 +2,7 @@ import type {Market} from '@bambalina/core/catalogue/markets';
 import {inferClocks} from '@bambalina/core/diary/inferClocks';
 import type {DiaryRecord} from '@bambalina/core/diary/mergeWrite';
 import {sortVisits} from '@bambalina/core/diary/visits';
-import {and, eq, sql, type Column} from 'drizzle-orm';
+import {and, eq, sql, type Column, type SQL} from 'drizzle-orm';
 import {catalogueErrors} from '../catalogue/errors';
 import {productions, venues} from '../catalogue/tables';
 import type {Database} from '../database/connection';
@@ -28,9 +28,16 @@ export function matchesRecordKey(table: {
   );
 }
 
-const recordQuery = definePreparedQuery(db =>
-  db
+/** For a query that binds `userId`. */
+function selectRecords(db: Database, productionCondition: SQL) {
+  const belongsToRecord = (table: {userId: Column; productionId: Column}) =>
+    and(
+      eq(table.userId, recordKeyPlaceholders.userId),
+      eq(table.productionId, productions.id),
+    );
+  return db
     .select({
+      productionId: productions.id,
       market: venues.market,
       entryCreatedAt: logEntries.createdAt,
       score: logEntries.score,
@@ -42,21 +49,15 @@ const recordQuery = definePreparedQuery(db =>
     })
     .from(productions)
     .innerJoin(venues, eq(venues.id, productions.venueId))
-    .leftJoin(logEntries, matchesRecordKey(logEntries))
-    .leftJoin(watchlistItems, matchesRecordKey(watchlistItems))
-    .leftJoin(diaryClocks, matchesRecordKey(diaryClocks))
-    .where(eq(productions.id, recordKeyPlaceholders.productionId))
-    .prepare('load_diary_record'),
-);
+    .leftJoin(logEntries, belongsToRecord(logEntries))
+    .leftJoin(watchlistItems, belongsToRecord(watchlistItems))
+    .leftJoin(diaryClocks, belongsToRecord(diaryClocks))
+    .where(productionCondition);
+}
 
-export async function loadRecord(
-  tx: Database,
-  key: RecordKey,
-): Promise<{record: DiaryRecord; market: Market}> {
-  const [row] = await recordQuery(tx).execute(key);
-  if (!row) {
-    throw catalogueErrors.productionNotFound();
-  }
+type RecordRow = Awaited<ReturnType<typeof selectRecords>>[number];
+
+function toRecord(row: RecordRow): DiaryRecord {
   const entry = {
     score: row.score,
     reviewText: row.reviewText,
@@ -69,5 +70,36 @@ export async function loadRecord(
   };
   const clocks =
     row.clocks ?? inferClocks(state, row.entryCreatedAt?.getTime() ?? 0);
-  return {record: {state, clocks}, market: row.market};
+  return {state, clocks};
+}
+
+const recordQuery = definePreparedQuery(db =>
+  selectRecords(
+    db,
+    eq(productions.id, recordKeyPlaceholders.productionId),
+  ).prepare('load_diary_record'),
+);
+
+export async function loadRecord(
+  tx: Database,
+  key: RecordKey,
+): Promise<{record: DiaryRecord; market: Market}> {
+  const [row] = await recordQuery(tx).execute(key);
+  if (!row) {
+    throw catalogueErrors.productionNotFound();
+  }
+  return {record: toRecord(row), market: row.market};
+}
+
+/** Returns the records by production id. */
+export async function loadRecords(
+  db: Database,
+  userId: string,
+  productionIds: string[],
+): Promise<Map<string, DiaryRecord>> {
+  const rows = await selectRecords(
+    db,
+    sql`${productions.id} = any(${sql.param(productionIds)}::uuid[])`,
+  ).execute({userId});
+  return new Map(rows.map(row => [row.productionId, toRecord(row)]));
 }

@@ -20,6 +20,8 @@ interface TableColumn<Key extends string> {
 }
 
 export interface Table<Key extends string> {
+  /** The non-empty rows above the header. */
+  leadingRows: TableRow[];
   headerRow: TableRow;
   /** Omits columns that have neither a header nor a value. */
   columns: TableColumn<Key>[];
@@ -60,5 +62,5 @@ export async function readTable<Key extends string>(
       header: header || getColumnLetters(index),
       key: matchHeader(header),
     }));
-  return {headerRow, columns, rows};
+  return {leadingRows: allRows.slice(0, headerIndex), headerRow, columns, rows};
 }
