@@ -16,6 +16,7 @@ import {search} from './strings/search';
 import {settings} from './strings/settings';
 import {share} from './strings/share';
 import {signIn} from './strings/signIn';
+import {spreadsheet} from './strings/spreadsheet';
 import {topFive} from './strings/topFive';
 import {trip} from './strings/trip';
 import {venue} from './strings/venue';
@@ -40,6 +41,7 @@ export const STRINGS = {
   settings,
   share,
   signIn,
+  spreadsheet,
   topFive,
   trip,
   venue,

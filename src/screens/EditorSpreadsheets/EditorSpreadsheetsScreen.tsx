@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {ImportIntro} from '../../components/spreadsheet/ImportIntro';
 import {StackHeader} from '../../components/StackHeader';
 import {useCatalogueImport} from '../../hooks/useCatalogueFile';
 import {ColumnGuide} from './ColumnGuide';
 import {ExportSection} from './ExportSection';
-import {ImportIntro} from './ImportIntro';
 import {ImportPreview} from './ImportPreview';
 
 export function EditorSpreadsheetsScreen() {
@@ -18,7 +18,12 @@ export function EditorSpreadsheetsScreen() {
         <ImportPreview request={request} catalogueImport={catalogueImport} />
       ) : (
         <ScrollContent>
-          <ImportIntro onPickFile={catalogueImport.pickFile} />
+          <ImportIntro
+            ghost={t('catalogueFile.ghost')}
+            title={t('catalogueFile.importTitle')}
+            message={t('catalogueFile.importIntro')}
+            onPickFile={catalogueImport.pickFile}
+          />
           <ExportSection />
           <ColumnGuide />
         </ScrollContent>

@@ -1,14 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {ErrorText} from '../../components/ErrorText';
+import {ImportFooter} from '../../components/spreadsheet/ImportFooter';
 import type {
   CatalogueImport,
   ImportRequest,
 } from '../../hooks/useCatalogueFile';
-import {useDescribeError} from '../../hooks/useDescribeError';
-import {useLayout} from '../../hooks/useLayout';
-import {spacing} from '../../styles/theme';
 
 interface ImportActionsProps {
   request: ImportRequest;
@@ -16,18 +12,10 @@ interface ImportActionsProps {
 }
 
 export function ImportActions(props: ImportActionsProps) {
-  const {columnPadding, bottomPadding} = useLayout();
-  const describeError = useDescribeError();
-  const {commit} = props.catalogueImport;
   return (
-    <View
-      style={[
-        styles.actions,
-        {paddingHorizontal: columnPadding, paddingBottom: bottomPadding},
-      ]}>
-      {commit.isError && <ErrorText message={describeError(commit.error)} />}
+    <ImportFooter error={props.catalogueImport.commit.error}>
       <NextStepButton {...props} />
-    </View>
+    </ImportFooter>
   );
 }
 
@@ -42,7 +30,7 @@ function NextStepButton({request, catalogueImport}: ImportActionsProps) {
     return (
       <Button
         icon="file-upload-outline"
-        label={t('catalogueFile.pickAnotherFile')}
+        label={t('spreadsheet.pickAnotherFile')}
         onPress={pickFile}
       />
     );
@@ -56,7 +44,3 @@ function NextStepButton({request, catalogueImport}: ImportActionsProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {gap: spacing.sm, paddingTop: spacing.sm},
-});

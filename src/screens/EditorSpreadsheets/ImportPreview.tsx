@@ -6,16 +6,16 @@ import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {useLayout} from '../../hooks/useLayout';
+import {FileCard} from '../../components/spreadsheet/FileCard';
+import {PreviewFailure} from '../../components/spreadsheet/PreviewFailure';
 import type {
   CatalogueImport,
   ImportRequest,
 } from '../../hooks/useCatalogueFile';
+import {useLayout} from '../../hooks/useLayout';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
-import {FileCard} from './FileCard';
 import {ImportActions} from './ImportActions';
-import {PreviewFailure} from './PreviewFailure';
 import {ChangeRow, FaultRow} from './ReportRows';
 import {ReportSummary} from './ReportSummary';
 
@@ -77,7 +77,7 @@ export function ImportPreview({request, catalogueImport}: ImportPreviewProps) {
         ListFooterComponent={
           unlistedCount > 0 ? (
             <AppText color="secondary" centered>
-              {t('catalogueFile.unlisted', {count: unlistedCount})}
+              {t('spreadsheet.unlisted', {count: unlistedCount})}
             </AppText>
           ) : null
         }

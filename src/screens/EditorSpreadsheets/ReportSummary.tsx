@@ -2,9 +2,9 @@ import type {DateOrder} from '@bambalina/core/spreadsheets/dateOrder';
 import type {ImportReport} from '@bambalina/core/spreadsheets/importReport';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
-import {DateOrderQuestion} from '../../components/DateOrderQuestion';
+import {DateOrderQuestion} from '../../components/spreadsheet/DateOrderQuestion';
+import {ImportStatus} from '../../components/spreadsheet/ImportStatus';
 import {CountsTable} from './CountsTable';
-import {ImportStatus} from './ImportStatus';
 
 interface ReportProps {
   report: ImportReport;

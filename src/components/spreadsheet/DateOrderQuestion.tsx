@@ -5,12 +5,12 @@ import {
 } from '@bambalina/core/spreadsheets/dateOrder';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useFormatter} from '../hooks/useFormatter';
-import {layout} from '../styles/layout';
-import {spacing} from '../styles/theme';
-import {AppText} from './AppText';
-import {ListRow} from './ListRow';
-import {SectionHeader} from './SectionHeader';
+import {useFormatter} from '../../hooks/useFormatter';
+import {layout} from '../../styles/layout';
+import {spacing} from '../../styles/theme';
+import {AppText} from '../AppText';
+import {ListRow} from '../ListRow';
+import {SectionHeader} from '../SectionHeader';
 
 interface DateOrderQuestionProps {
   ambiguousDate: AmbiguousDate;
@@ -26,14 +26,14 @@ export function DateOrderQuestion({
   const {formatDate} = useFormatter();
   return (
     <View style={layout.stack}>
-      <SectionHeader title={t('catalogueFile.dateOrder.question', {text})} />
-      <AppText color="secondary">{t('catalogueFile.dateOrder.hint')}</AppText>
+      <SectionHeader title={t('spreadsheet.dateOrder.question', {text})} />
+      <AppText color="secondary">{t('spreadsheet.dateOrder.hint')}</AppText>
       {DATE_ORDERS.map(dateOrder => (
         <ListRow
           key={dateOrder}
           icon="calendar-blank-outline"
           label={formatDate(dates[dateOrder], 'full')}
-          description={t(`catalogueFile.dateOrder.${dateOrder}`)}
+          description={t(`spreadsheet.dateOrder.${dateOrder}`)}
           onPress={() => onAnswer(dateOrder)}
           style={[layout.card, styles.option]}
         />

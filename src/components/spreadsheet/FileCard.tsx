@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {IconButton} from '../IconButton';
 import {layout} from '../../styles/layout';
 import {spacing, textColors} from '../../styles/theme';
 
@@ -28,14 +28,14 @@ export function FileCard({name, isChecking, canClose, onClose}: FileCardProps) {
         </AppText>
         {isChecking && (
           <AppText variant="caption" color="secondary">
-            {t('catalogueFile.checking')}
+            {t('spreadsheet.checking')}
           </AppText>
         )}
       </View>
       <IconButton
         variant="plain"
         icon="close"
-        label={t('catalogueFile.closeFile')}
+        label={t('spreadsheet.closeFile')}
         disabled={!canClose}
         onPress={onClose}
       />

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {RetryNotice} from '../../components/RetryNotice';
+import {RetryNotice} from '../RetryNotice';
 import {RefusalError} from '../../services/apiErrors';
 import {ImportStatus} from './ImportStatus';
 
@@ -21,7 +21,7 @@ export function PreviewFailure({
     return (
       <ImportStatus
         color="danger"
-        title={t('catalogueFile.unreadable')}
+        title={t('spreadsheet.unreadable')}
         message={error.message}
       />
     );

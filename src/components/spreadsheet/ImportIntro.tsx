@@ -1,28 +1,40 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {GhostHeadline} from '../../components/GhostHeadline';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+import {GhostHeadline} from '../GhostHeadline';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 
-export function ImportIntro({onPickFile}: {onPickFile: () => void}) {
+interface ImportIntroProps {
+  ghost: string;
+  title: string;
+  message: string;
+  onPickFile: () => void;
+}
+
+export function ImportIntro({
+  ghost,
+  title,
+  message,
+  onPickFile,
+}: ImportIntroProps) {
   const {t} = useTranslation();
   return (
     <View style={[layout.stack, styles.intro]}>
       <View>
-        <GhostHeadline text={t('catalogueFile.ghost')} />
+        <GhostHeadline text={ghost} />
         <AppText role="heading" variant="section" centered>
-          {t('catalogueFile.importTitle')}
+          {title}
         </AppText>
       </View>
       <AppText color="secondary" centered>
-        {t('catalogueFile.importIntro')}
+        {message}
       </AppText>
       <Button
         variant="primary"
         icon="file-upload-outline"
-        label={t('catalogueFile.pickFile')}
+        label={t('spreadsheet.pickFile')}
         onPress={onPickFile}
       />
     </View>
