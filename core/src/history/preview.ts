@@ -45,7 +45,6 @@ const previewRowSchema = z.object({
   candidateIds: z.array(z.string()).describe('Likeliest first'),
 });
 
-/** With an `ambiguousDate` or without a title column, every group is empty. */
 export const historyPreviewSchema = z.object({
   columns: z.array(
     z.object({index: z.int(), header: z.string(), example: z.string()}),
@@ -67,6 +66,14 @@ export const historyPreviewSchema = z.object({
 
 export type PreviewRow = z.output<typeof previewRowSchema>;
 export type HistoryPreview = z.output<typeof historyPreviewSchema>;
+
+/** No row is matched until the title column and the date order are known. */
+export function needsCorrection({
+  mapping,
+  ambiguousDate,
+}: Pick<HistoryPreview, 'mapping' | 'ambiguousDate'>): boolean {
+  return mapping.title === undefined || ambiguousDate !== null;
+}
 
 export function isNewRow({status}: {status: RowStatus}): boolean {
   return status === 'newEntry' || status === 'newVisit';

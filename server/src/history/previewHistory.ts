@@ -2,6 +2,7 @@ import type {Card} from '@bambalina/core/catalogue/production';
 import {
   GROUPS_BY_STATUS,
   isNewRow,
+  needsCorrection,
   type HistoryPreview,
   type PreviewRow,
 } from '@bambalina/core/history/preview';
@@ -82,8 +83,7 @@ export async function previewHistory(
   file: HistoryFile,
 ): Promise<HistoryPreview> {
   const {mapping, scale, dateFormat, ambiguousDate} = file;
-  const needsAnswer = mapping.title === undefined || ambiguousDate !== null;
-  const {matches} = needsAnswer
+  const {matches} = needsCorrection(file)
     ? {matches: []}
     : await planHistory(db, userId, await matchHistory(db, file));
   return {
