@@ -3,7 +3,8 @@ import {parseNumberCell} from '../../spreadsheets/table/numberCell';
 
 const STAR_WORD_PATTERN = /stars?|estrellas?/i;
 const STAR_ROW_PATTERN = /^([★⭐*]+)(\.5)?☆*$/;
-const FRACTION_PATTERN = /^([\d.,]+)(?:(?:\/|outof|of|sobre|de)(\d+))?$/;
+const FRACTION_PATTERN =
+  /^([\d.,][\d.,e+-]*)(?:(?:\/|outof|of|sobre|de)(\d+))?$/;
 
 interface RawScore {
   value: number;
