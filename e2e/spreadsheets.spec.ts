@@ -1,20 +1,9 @@
 import {readFile} from 'node:fs/promises';
 import {getButton, getVisibleText, signIn} from './support/actions';
 import {expect, test} from './support/fixtures';
+import {pickFile} from './support/pickFile';
 
 const HEADER = 'market,venue,title,opening_date';
-
-async function pickFile(page, content) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'season.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(content),
-  });
-}
 
 function listProductions(server) {
   return server.query('select title, opening_date::text from productions');
