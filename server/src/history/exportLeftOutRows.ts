@@ -1,6 +1,6 @@
 import {HISTORY_FIELDS} from '@bambalina/core/history/options';
 import type {Language} from '@bambalina/core/text/language';
-import type {Database} from '../database/connection';
+import type {PooledDatabase} from '../database/connection';
 import {writeCsv, type CsvValue} from '../spreadsheets/table/writeCsv';
 import {getExportHeaders} from './file/columns';
 import type {HistoryFile} from './file/readHistoryFile';
@@ -11,7 +11,7 @@ import {matchHistory, planHistory} from './planHistory';
  * export's headers and valid dates become ISO. Every other cell is kept as it is.
  */
 export async function exportLeftOutRows(
-  db: Database,
+  db: PooledDatabase,
   userId: string,
   file: HistoryFile,
   language: Language,

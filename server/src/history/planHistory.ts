@@ -1,6 +1,6 @@
 import {EMPTY_RECORD, type DiaryRecord} from '@bambalina/core/diary/mergeWrite';
 import {isNewRow} from '@bambalina/core/history/preview';
-import type {Database} from '../database/connection';
+import type {Database, PooledDatabase} from '../database/connection';
 import {loadRecords} from '../diary/loadRecord';
 import {importErrors} from '../spreadsheets/errors';
 import {iterateInSlices} from '../spreadsheets/table/iterateInSlices';
@@ -28,7 +28,7 @@ export interface HistoryPlan {
 
 /** Matches each row against the catalogue, without reading the user's diary. */
 export async function matchHistory(
-  db: Database,
+  db: PooledDatabase,
   file: HistoryFile,
 ): Promise<RowMatch[]> {
   if (file.mapping.title === undefined) {
