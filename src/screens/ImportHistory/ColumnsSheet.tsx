@@ -46,7 +46,7 @@ export function ColumnsSheet({
           title={t('historyImport.scale')}
           options={SCORE_SCALES.map(scale => ({
             value: scale,
-            label: t(`historyImport.scales.${scale}`),
+            label: t(`historyImport.scales.outOf${scale}`),
           }))}
           value={preview.scale}
           onChange={scale => applyCorrection({scale})}

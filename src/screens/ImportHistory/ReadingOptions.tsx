@@ -20,7 +20,7 @@ export function ReadingOptions({preview, historyImport}: PreviewProps) {
   const summary = [
     mapping.score === undefined
       ? t('historyImport.noScores')
-      : t(`historyImport.scales.${scale}`),
+      : t(`historyImport.scales.outOf${scale}`),
     mapping.date === undefined
       ? t('historyImport.noDates')
       : !ambiguousDate && t(`spreadsheet.dateOrder.${dateOrder}`),
