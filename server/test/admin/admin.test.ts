@@ -17,8 +17,9 @@ import {parseCommand} from '../../src/admin/parseCommand';
 import {setUpTestServer} from '../support/setUpTestServer';
 import {createTestDatabase} from '../support/testDatabase';
 
+// globalSetup.ts builds it.
 const MAIN_PATH = fileURLToPath(
-  new URL('../../src/admin/main.ts', import.meta.url),
+  new URL('../../dist/admin.js', import.meta.url),
 );
 const HEADER = 'market,venue,title,opening_date';
 
@@ -103,13 +104,7 @@ describe('the process', () => {
     onTestFinished(database.drop);
     return promisify(execFile)(
       process.execPath,
-      [
-        '--import',
-        'tsx',
-        MAIN_PATH,
-        'import',
-        await writeTemporaryFile(content),
-      ],
+      [MAIN_PATH, 'import', await writeTemporaryFile(content)],
       {env: {...process.env, DATABASE_URL: database.url}},
     );
   }

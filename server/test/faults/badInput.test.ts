@@ -1,6 +1,8 @@
 import {routes} from '@bambalina/core/api/routes';
+import {buildLinkPath} from '@bambalina/core/links/linkPaths';
 import Papa from 'papaparse';
-import {beforeEach, expect, test} from 'vitest';
+import {beforeAll, beforeEach, expect, test} from 'vitest';
+import {buildDrawnPosterPath} from '../../src/pages/posters/posterPath';
 import {buildXlsx} from '../support/buildXlsx';
 import {createImageUpload, createSolidImage} from '../support/images';
 import {setUpTestServer} from '../support/setUpTestServer';
@@ -13,7 +15,7 @@ import {
   listBadInputs,
   sendInput,
 } from './generator/routeInputs';
-import {storeRecords} from './generator/storeRecords';
+import {renewProduction, storeRecords} from './generator/storeRecords';
 
 const MULTIPART = 'multipart/form-data; boundary=b';
 const PART_HEADER = '--b\r\nContent-Disposition: form-data; name="file"';
@@ -60,12 +62,15 @@ const writeRoutes = allRoutes.filter(
     method !== 'GET' && (params || query || body || upload),
 );
 
-const server = setUpTestServer();
+const server = setUpTestServer({keepsData: true});
 let records, editor;
 
-beforeEach(async () => {
+beforeAll(async () => {
   records = await storeRecords(server);
   ({editor} = records);
+});
+beforeEach(async () => {
+  records = await renewProduction(server, records);
 });
 
 function buildValidUrl(route) {
@@ -92,29 +97,15 @@ test('the generator builds a valid input for every route', () => {
   expect(uncoveredRoutes.map(({path}) => path)).toEqual([]);
 });
 
-async function sendBadInputs(route) {
-  const valid = await findValidInput(editor, route, records);
-  const inputs = listBadInputs(route, valid, records.samplesByName);
-  expectNoServerError(valid.response, route, valid.input);
-  for (const input of inputs) {
-    expectNoServerError(await sendInput(editor, route, input), route, input);
-  }
-}
-
-test('no corrupt field or forged cursor gives a 5xx on a read route', async () => {
-  await Promise.all(readRoutes.map(sendBadInputs));
-});
-
-test('no corrupt field gives a 5xx on a write route without a body', async () => {
-  for (const route of writeRoutes.filter(({body}) => !body)) {
-    await sendBadInputs(route);
-  }
-});
-
-// An accepted body changes the records, so each route starts with new ones.
-test.each(writeRoutes.filter(({body}) => body))(
-  'no corrupt field gives a 5xx on $method $path',
-  sendBadInputs,
+test.each([...readRoutes, ...writeRoutes])(
+  'no corrupt field or forged cursor gives a 5xx on $method $path',
+  async route => {
+    const valid = await findValidInput(editor, route, records);
+    expectNoServerError(valid.response, route, valid.input);
+    for (const input of listBadInputs(route, valid, records.samplesByName)) {
+      expectNoServerError(await sendInput(editor, route, input), route, input);
+    }
+  },
 );
 
 test('no malformed, deep or oversized body gives a 5xx', async () => {
@@ -187,5 +178,24 @@ test('no corrupt cell gives a 5xx on a catalogue import', async () => {
       createImageUpload(csv),
     );
     expectNoServerError(response, routes.importCatalogue, change);
+  }
+});
+
+test('no value that the tests above stored gives a 5xx when it is read', async () => {
+  const listIds = async query => (await server.query(query)).map(({id}) => id);
+  const paths = readRoutes.map(route =>
+    buildValidUrl(route).replace('limit=1', 'limit=100'),
+  );
+  for (const kind of ['production', 'venue', 'user']) {
+    const ids = await listIds(`select id from ${kind}s`);
+    paths.push(...ids.map(id => buildLinkPath(kind, id)));
+  }
+  const posterIds = await listIds(
+    'select distinct on (title) id from productions',
+  );
+  paths.push(...posterIds.map(id => buildDrawnPosterPath(id, 'en')));
+
+  for (const path of paths) {
+    expectNoServerError(await editor.get(path), {method: 'GET', path}, {});
   }
 });

@@ -17,8 +17,11 @@ function createFrozenClock() {
   };
 }
 
-/** One server per file. Each test starts with no data and the clock at TEST_NOW. */
-export function setUpTestServer(options = {}) {
+/**
+ * One server per file. Each test starts with the clock at TEST_NOW and, unless
+ * `keepsData` is set, with no data.
+ */
+export function setUpTestServer({keepsData = false, ...options} = {}) {
   const server = {clock: createFrozenClock()};
   beforeAll(async () => {
     Object.assign(
@@ -28,7 +31,9 @@ export function setUpTestServer(options = {}) {
   });
   beforeEach(async () => {
     server.clock.set(TEST_NOW);
-    await server.reset();
+    if (!keepsData) {
+      await server.reset();
+    }
   });
   afterAll(() => server.stop());
   return server;

@@ -5,6 +5,13 @@ import {reportReview} from '../../support/moderation';
 import {listStoredIds} from '../../support/routeRequests';
 import {saveEntry} from '../../support/social';
 
+function createProduction(server) {
+  return server.createProduction({
+    title: 'Hamlet',
+    slots: [{weekday: 4, time: '19:30'}],
+  });
+}
+
 /** Stores at least two records for every list, so that each has a second page. */
 export async function storeRecords(server) {
   const [editor, ...users] = await Promise.all([
@@ -14,11 +21,10 @@ export async function storeRecords(server) {
     ),
   ]);
   const friends = users.slice(0, 2);
-  const productions = await Promise.all(
-    ['Hamlet', 'Hamlet II'].map(title =>
-      server.createProduction({title, slots: [{weekday: 4, time: '19:30'}]}),
-    ),
-  );
+  const productions = await Promise.all([
+    createProduction(server),
+    createProduction(server),
+  ]);
   for (const production of productions) {
     await editor.put(`/visits/${randomUUID()}`, {
       productionId: production.id,
@@ -42,18 +48,29 @@ export async function storeRecords(server) {
   }
   await addPasskey(editor);
   const {avatarUrl} = (await setAvatar(editor)).body;
-  const [{id: productionId, venueId, workId}] = productions;
   return {
     editor,
-    storedIds: [productionId, editor.id, ...(await listStoredIds(server))],
     samplesByName: {
-      productionId,
-      venueId,
-      workId,
       userId: friends[0].id,
       posterUrl: avatarUrl,
       imageId: avatarUrl.split('/').at(-1),
       market: 'WE',
     },
+  };
+}
+
+/** Points the samples at a new production, which no earlier input has changed. */
+export async function renewProduction(server, {editor, samplesByName}) {
+  const {id: productionId, venueId, workId} = await createProduction(server);
+  return {
+    editor,
+    storedIds: [
+      productionId,
+      venueId,
+      workId,
+      editor.id,
+      ...(await listStoredIds(server)),
+    ],
+    samplesByName: {...samplesByName, productionId, venueId, workId},
   };
 }
