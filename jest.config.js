@@ -7,7 +7,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@d11|@notifee|@shopify|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@d11|@formatjs|@notifee|@shopify|standard-navigation))',
   ],
   clearMocks: true,
   testTimeout: 60_000,
