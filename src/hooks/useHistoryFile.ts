@@ -38,10 +38,8 @@ function useHistoryPreview(file: PickedFile, options: Partial<HistoryOptions>) {
     queryKey: [...viewerKeys.root(useUserId()), 'history', fileId, options],
     queryFn: ({signal}) => api.call('previewHistory', {file, options, signal}),
     placeholderData: keepPreviousData,
-    // Each fetch uploads the file, so only the user starts one.
+    // Each fetch uploads the file, so a loaded preview is never refreshed.
     staleTime: 'static',
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
     retry: false,
     networkMode: 'always',
     gcTime: 0,
