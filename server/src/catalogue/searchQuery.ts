@@ -1,8 +1,8 @@
 import type {Credit, VenueSummary} from '@bambalina/core/catalogue/production';
 import {sql, type SQL} from 'drizzle-orm';
-import {selectJsonObject} from '../database/json';
+import {selectJsonObject, type SelectedValue} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {selectCard, venueSummaryJson, type CardRow} from './card';
+import {selectCard, venueSummaryJson} from './card';
 import {creditJson} from './productionDetail';
 import {selectParameter, type SearchMatcher} from './searchMatchers';
 import {credits, productions, venues, works} from './tables';
@@ -50,18 +50,9 @@ function selectCreditMatches({buildCondition, buildScore}: SearchMatcher): SQL {
     ) candidates join ${productions} on ${productions.id} = production_id`;
 }
 
-function selectProductionMatches(
-  matcher: SearchMatcher,
-): SQL<{card: CardRow; matchedCredit: Credit | null}[]> {
-  const matchJson = selectJsonObject({
-    card: selectCard(sql`ranked.id`),
-    matchedCredit: sql`(
-      select ${creditJson} from ${credits}
-      where ${credits.productionId} = ranked.id
-        and ${credits.position} = ranked.credit_position
-    )`,
-  });
-  return sql`array(
+/** Selects `id` and `credit_position` of the best productions, in order. */
+export function selectRankedProductions(matcher: SearchMatcher): SQL {
+  return sql`
     with matches as (
       (${selectTitleMatches(matcher)} ${KEEP_BEST_PRODUCTIONS})
       union all (${selectWorkMatches(matcher)} ${KEEP_BEST_PRODUCTIONS})
@@ -70,27 +61,37 @@ function selectProductionMatches(
       select distinct on (id) * from matches
       order by id, score desc, credit_position
     )
-    select ${matchJson}
-    from (select * from best_matches ${KEEP_BEST_PRODUCTIONS}) ranked
-  )`;
+    select id, credit_position from best_matches ${KEEP_BEST_PRODUCTIONS}`;
 }
 
-function selectVenueMatches({
+export function selectRankedVenues({
   buildCondition,
   buildScore,
-}: SearchMatcher): SQL<VenueSummary[]> {
-  return sql`array(
-    select ${venueSummaryJson} from ${venues}
+}: SearchMatcher): SQL {
+  return sql`
+    select * from ${venues}
     where ${buildCondition(venues.foldedName)}
     order by ${buildScore(venues.foldedName)} desc, length(${venues.foldedName}), ${venues.id}
-    limit ${MAX_VENUE_COUNT}
-  )`;
+    limit ${MAX_VENUE_COUNT}`;
 }
+
+const matchJson = selectJsonObject({
+  card: selectCard(sql`ranked.id`),
+  matchedCredit: sql<Credit | null>`(
+    select ${creditJson} from ${credits}
+    where ${credits.productionId} = ranked.id
+      and ${credits.position} = ranked.credit_position
+  )`,
+});
 
 export function defineSearchQuery(matcher: SearchMatcher) {
   const results = selectJsonObject({
-    productions: selectProductionMatches(matcher),
-    venues: selectVenueMatches(matcher),
+    productions: sql<SelectedValue<typeof matchJson>[]>`array(
+      select ${matchJson} from (${selectRankedProductions(matcher)}) as ranked
+    )`,
+    venues: sql<VenueSummary[]>`array(
+      select ${venueSummaryJson} from (${selectRankedVenues(matcher)}) as ${venues}
+    )`,
   });
   return definePreparedQuery(db =>
     db

@@ -38,14 +38,14 @@ function selectNewestEntries(authorIds: SQL, limitPerAuthor: SQLWrapper): SQL {
 const pageAuthorIds = sql`
   select user_id from (${selectNewestEntries(friendIds, sql`1`)}) as page_authors`;
 
-const pageEntryIds = sql`
+export const feedPageIds = sql`
   select id from (${selectNewestEntries(pageAuthorIds, rowLimit)}) as page_entries`;
 
 const feedQuery = definePreparedQuery(db =>
   db
     .select({entry: entryJson})
     .from(logEntries)
-    .where(sql`${logEntries.id} = any(array(${pageEntryIds}))`)
+    .where(sql`${logEntries.id} = any(array(${feedPageIds}))`)
     .orderBy(activityOrder)
     .prepare('list_feed'),
 );

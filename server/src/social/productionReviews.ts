@@ -2,7 +2,7 @@ import type {Page} from '@bambalina/core/api/pagination';
 import type {Review} from '@bambalina/core/social/review';
 import type {ReviewsQuery} from '@bambalina/core/social/routes';
 import {idSchema, instantSchema} from '@bambalina/core/validation/scalars';
-import {desc, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {SessionUser} from '../accounts/sessions';
 import {getMarketDates} from '../catalogue/marketDates';
@@ -49,15 +49,16 @@ const remainingIds = sql`
   order by ${activityOrder}
   limit ${rowLimit}`;
 
+export const reviewPageIds = sql`(${leadingIds}) union all (${remainingIds}) limit ${rowLimit}`;
+
+export const reviewOrder = sql`${isLeading} desc, ${activityOrder}`;
+
 const reviewsQuery = definePreparedQuery(db =>
   db
     .select(reviewColumns)
     .from(logEntries)
-    .where(
-      sql`${logEntries.id} = any(array((${leadingIds}) union all (${remainingIds})))`,
-    )
-    .orderBy(desc(isLeading), activityOrder)
-    .limit(rowLimit)
+    .where(sql`${logEntries.id} = any(array(${reviewPageIds}))`)
+    .orderBy(reviewOrder)
     .prepare('list_reviews'),
 );
 
