@@ -3,7 +3,7 @@ import {currentUserSchema} from '../accounts/user';
 import type {RouteTable} from '../api/route';
 import {IMAGE_SIZES} from './imageUrl';
 
-export const imageIdSchema = z.string().regex(/^[0-9a-f]{64}$/);
+export const imageIdSchema = z.string().regex(/^[0-9a-f]{32}$/);
 
 export const imageRoutes = {
   getImage: {

@@ -9,8 +9,9 @@ import {images} from './tables';
 
 const COLUMNS_BY_SIZE = {list: images.listBytes, full: images.fullBytes};
 
+/** Keeps 128 bits of the hash: ids do not compress, and a listing has hundreds. */
 export function computeImageId(bytes: Buffer): string {
-  return hash('sha256', bytes);
+  return hash('sha256', bytes).slice(0, 32);
 }
 
 /** The one path of every uploaded image. Returns the image's id. */

@@ -45,7 +45,7 @@ describe('creating a production', () => {
     ['closes_before_opening', {closingDate: '2027-01-31'}],
     ['unknown_work', {workId: randomUUID(), title: 'Hamlet'}],
     ['unknown_venue', {venueId: randomUUID()}],
-    ['unknown_poster', {posterUrl: `/images/${'0'.repeat(64)}`}],
+    ['unknown_poster', {posterUrl: `/images/${'0'.repeat(32)}`}],
     ['invalid_input', {ticketUrl: 'http://example.com'}],
   ])('is refused with %s', async (code, fields) => {
     expect(await postProduction(fields)).toMatchObject({
