@@ -1,11 +1,9 @@
 import type {EntryValues} from '@bambalina/core/diary/change';
 import type {DiaryRecord} from '@bambalina/core/diary/mergeWrite';
-import {getSeenOn} from '@bambalina/core/diary/visits';
 import {and, inArray, sql} from 'drizzle-orm';
 import {isDeepStrictEqual} from 'node:util';
 import type {Database} from '../database/connection';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {selectIsReviewHidden} from '../moderation/hiddenReviews';
 import {
   matchesRecordKey,
   recordKeyPlaceholders,
@@ -13,6 +11,7 @@ import {
 } from './loadRecord';
 import {diaryClocks, logEntries, visits, watchlistItems} from './tables';
 import {renumberTopFive} from './topFive';
+import {upsertEntry} from './upsertEntry';
 
 interface RecordUpdate {
   previous: DiaryRecord;
@@ -73,49 +72,17 @@ async function storeWatchlistItem(
   }
 }
 
-async function upsertEntry(
-  tx: Database,
-  key: RecordKey,
-  entry: EntryValues,
-  changedAt: Date,
-): Promise<void> {
-  const {score, reviewText, hasSpoilers} = entry;
-  const values = {
-    score,
-    reviewText,
-    hasSpoilers,
-    seenOn: getSeenOn(entry.visits),
-    updatedAt: changedAt,
-  };
-  const isFirstScoreOrReview = sql`(
-    (${logEntries.firstScoredAt} is null and excluded.first_scored_at is not null)
-    or (${logEntries.firstReviewedAt} is null and excluded.first_reviewed_at is not null)
-  )`;
-  await tx
-    .insert(logEntries)
+const insertVisitQuery = definePreparedQuery(db =>
+  db
+    .insert(visits)
     .values({
-      ...key,
-      ...values,
-      hidden: selectIsReviewHidden(key.userId, key.productionId),
-      firstScoredAt: score === null ? null : changedAt,
-      firstReviewedAt: reviewText === null ? null : changedAt,
-      activityAt: changedAt,
-      createdAt: changedAt,
+      ...recordKeyPlaceholders,
+      id: sql.placeholder('id'),
+      seenOn: sql.placeholder('seenOn'),
+      note: sql.placeholder('note'),
     })
-    .onConflictDoUpdate({
-      target: [logEntries.userId, logEntries.productionId],
-      set: {
-        ...values,
-        firstScoredAt: sql`coalesce(${logEntries.firstScoredAt}, excluded.first_scored_at)`,
-        firstReviewedAt: sql`coalesce(${logEntries.firstReviewedAt}, excluded.first_reviewed_at)`,
-        inFeed: sql`${logEntries.inFeed} or ${isFirstScoreOrReview}`,
-        activityAt: sql`greatest(
-          ${logEntries.activityAt},
-          case when ${isFirstScoreOrReview} then excluded.activity_at end
-        )`,
-      },
-    });
-}
+    .prepare('insert_visit'),
+);
 
 async function storeVisits(
   tx: Database,
@@ -135,9 +102,7 @@ async function storeVisits(
       .where(and(matchesRecordKey(visits), inArray(visits.id, staleIds)))
       .execute(key);
   }
-  if (changedVisits.length > 0) {
-    await tx
-      .insert(visits)
-      .values(changedVisits.map(visit => ({...key, ...visit})));
+  for (const visit of changedVisits) {
+    await insertVisitQuery(tx).execute({...key, ...visit});
   }
 }

@@ -6,7 +6,7 @@ import {moderationCases} from './tables';
 
 /** The value of `log_entries.hidden`. */
 export function selectIsReviewHidden(
-  authorId: string,
+  authorId: string | SQLWrapper,
   productionId: string | SQLWrapper,
 ): SQL<boolean> {
   return sql`(

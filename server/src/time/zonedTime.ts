@@ -26,9 +26,16 @@ function formatOffset(offsetMinutes: number): string {
   return `${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
+// Constructing a formatter is slow, and its native memory is freed late.
+const validTimezones = new FifoMap<boolean>(1000);
+
 export function isValidTimezone(timezone: string): boolean {
+  if (validTimezones.get(timezone)) {
+    return true;
+  }
   try {
     new Intl.DateTimeFormat('en', {timeZone: timezone});
+    validTimezones.set(timezone, true);
     return true;
   } catch {
     return false;
