@@ -2,7 +2,7 @@ import type {Page} from '@bambalina/core/api/pagination';
 import type {Person} from '@bambalina/core/social/profile';
 import type {PeopleQuery} from '@bambalina/core/social/routes';
 import {foldText} from '@bambalina/core/text/foldText';
-import {eq, sql} from 'drizzle-orm';
+import {eq, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import {publicUserJson} from '../accounts/publicUser';
 import type {SessionUser} from '../accounts/sessions';
@@ -20,20 +20,35 @@ const sortKeySchema = z.tuple([z.int32(), z.string().regex(/^\w+$/)]);
 
 const matchesHandle = eq(users.handle, sql.placeholder('handle'));
 
-const matchRank = sql<number>`case
-  when ${matchesHandle} then 0
-  when ' ' || ${users.foldedName} like ${sql.placeholder('wordPrefixPattern')} then 1
-  else 2
-end`;
+const matchesWordStart = sql`(
+  ${users.foldedName} like ${sql.placeholder('firstWordPattern')}
+  or ${users.foldedName} like ${sql.placeholder('laterWordPattern')}
+)`;
+const matchesAnywhere = sql`${users.foldedName} like ${sql.placeholder('substringPattern')}`;
 
+const matchRank = sql<number>`case when ${matchesHandle} then 0 when ${matchesWordStart} then 1 else 2 end`;
+const rowLimit = sql.placeholder('rowLimit');
+
+// `offset 0` makes the planner use the trigram index. It would otherwise walk the
+// handles in order, which reads most users when the matches come late.
+function selectUserIds(rank: SQL, condition: SQL): SQL {
+  return sql`(
+    select ${users.id}
+    from (select ${users.id}, ${users.handle} from ${users} where ${condition} offset 0) as ${users}
+    where not ${isBlockedBetween(viewerIdPlaceholder, users.id)}
+      and ${rank} >= ${sql.placeholder('cursorRank')}
+      and (${rank} > ${sql.placeholder('cursorRank')} or ${users.handle} > ${sql.placeholder('cursorHandle')})
+    order by ${users.handle}
+    limit ${rowLimit}
+  )`;
+}
+
+// One branch per rank, so that a full page stops the search.
 const pageUserIds = sql`
-  select ${users.id} from ${users}
-  where (${matchesHandle} or ${users.foldedName} like ${sql.placeholder('pattern')})
-    and not ${isBlockedBetween(viewerIdPlaceholder, users.id)}
-    and (${matchRank}, ${users.handle})
-      > (${sql.placeholder('cursorRank')}, ${sql.placeholder('cursorHandle')})
-  order by ${matchRank}, ${users.handle}
-  limit ${sql.placeholder('rowLimit')}`;
+  ${selectUserIds(sql`0`, matchesHandle)}
+  union all ${selectUserIds(sql`1`, sql`${matchesWordStart} and not ${matchesHandle}`)}
+  union all ${selectUserIds(sql`2`, sql`${matchesAnywhere} and ${matchRank} = 2`)}
+  limit ${rowLimit}`;
 
 const searchQuery = definePreparedQuery(db =>
   db
@@ -47,6 +62,11 @@ const searchQuery = definePreparedQuery(db =>
     .orderBy(matchRank, users.handle)
     .prepare('search_people'),
 );
+
+/** Without three letters in a row, no index can find a substring. */
+function hasTrigram(pattern: string): boolean {
+  return /[^%]{3}/.test(pattern);
+}
 
 export async function searchPeople(
   {db}: ServerContext,
@@ -62,8 +82,9 @@ export async function searchPeople(
   const rows = await searchQuery(db).execute({
     viewerId: viewer?.id ?? null,
     handle: q.toLowerCase().replace(/^@/, ''),
-    pattern: wordsPattern === '' ? null : `%${wordsPattern}%`,
-    wordPrefixPattern: `% ${wordsPattern}%`,
+    firstWordPattern: wordsPattern ? `${wordsPattern}%` : null,
+    laterWordPattern: wordsPattern ? `% ${wordsPattern}%` : null,
+    substringPattern: hasTrigram(wordsPattern) ? `%${wordsPattern}%` : null,
     cursorRank,
     cursorHandle,
     rowLimit: limit + 1,
