@@ -119,6 +119,15 @@ CREATE TABLE "schedules" (
 	CONSTRAINT "schedules_date_order" CHECK ("schedules"."ends_on" >= "schedules"."starts_on")
 );
 --> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"word" text NOT NULL,
+	"folded_text" text NOT NULL,
+	"production_id" uuid,
+	"credit_position" integer,
+	"closing_date" date,
+	"venue_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"market" "market" NOT NULL,
@@ -277,6 +286,8 @@ ALTER TABLE "productions" ADD CONSTRAINT "productions_work_id_works_id_fk" FOREI
 ALTER TABLE "productions" ADD CONSTRAINT "productions_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "productions" ADD CONSTRAINT "productions_poster_image_id_images_id_fk" FOREIGN KEY ("poster_image_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_production_id_productions_id_fk" FOREIGN KEY ("production_id") REFERENCES "public"."productions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_production_id_productions_id_fk" FOREIGN KEY ("production_id") REFERENCES "public"."productions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_clocks" ADD CONSTRAINT "diary_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_clocks" ADD CONSTRAINT "diary_clocks_production_id_productions_id_fk" FOREIGN KEY ("production_id") REFERENCES "public"."productions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -303,6 +314,7 @@ ALTER TABLE "review_likes" ADD CONSTRAINT "review_likes_log_entry_id_log_entries
 CREATE INDEX "passkeys_by_account" ON "passkeys" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "users_search" ON "users" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_suspended" ON "users" USING btree ("handle") WHERE "users"."suspended";--> statement-breakpoint
 CREATE INDEX "users_by_avatar" ON "users" USING btree ("avatar_image_id");--> statement-breakpoint
 CREATE INDEX "credits_search" ON "credits" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "productions_by_work" ON "productions" USING btree ("work_id");--> statement-breakpoint
@@ -311,6 +323,9 @@ CREATE INDEX "productions_by_closing_date" ON "productions" USING btree ("closin
 CREATE INDEX "productions_by_poster" ON "productions" USING btree ("poster_image_id");--> statement-breakpoint
 CREATE INDEX "productions_search" ON "productions" USING gin ("folded_title" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "schedules_by_production" ON "schedules" USING btree ("production_id");--> statement-breakpoint
+CREATE INDEX "search_terms_by_word" ON "search_terms" USING btree ("word" text_pattern_ops,"production_id","credit_position","closing_date","folded_text");--> statement-breakpoint
+CREATE INDEX "search_terms_of_venues" ON "search_terms" USING btree ("word" text_pattern_ops,"venue_id") WHERE "search_terms"."venue_id" is not null;--> statement-breakpoint
+CREATE INDEX "search_terms_by_production" ON "search_terms" USING btree ("production_id");--> statement-breakpoint
 CREATE INDEX "venues_search" ON "venues" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "works_search" ON "works" USING gin ("folded_title" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "diary_clocks_by_production" ON "diary_clocks" USING btree ("production_id");--> statement-breakpoint

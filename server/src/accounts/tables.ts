@@ -58,6 +58,9 @@ export const users = pgTable(
   table => [
     check('users_handle_format', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`),
     index('users_search').using('gin', table.foldedName.op('gin_trgm_ops')),
+    index('users_suspended')
+      .on(table.handle)
+      .where(sql`${table.suspended}`),
     index('users_by_avatar').on(table.avatarImageId),
   ],
 );

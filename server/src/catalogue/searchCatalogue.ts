@@ -5,12 +5,16 @@ import type {Database, PooledDatabase} from '../database/connection';
 import {getOnlyRow} from '../database/rows';
 import {runTransaction} from '../database/transaction';
 import {toCard} from './card';
+import {correctSpelling} from './correctSpelling';
 import {getMarketDates} from './marketDates';
-import {prefixMatcher, typoMatcher, type SearchMatcher} from './searchMatchers';
+import {
+  prefixMatcher,
+  similarityMatcher,
+  type SearchMatcher,
+} from './searchMatchers';
 import {defineSearchQuery} from './searchQuery';
 
-// A shorter query starts, or resembles, too many names to be useful.
-const MIN_CREDIT_QUERY_LENGTH = 3;
+// A shorter query resembles too many names to be useful.
 const MIN_TYPO_QUERY_LENGTH = 4;
 
 function defineSearch(matcher: SearchMatcher) {
@@ -21,13 +25,7 @@ function defineSearch(matcher: SearchMatcher) {
     now: number,
   ): Promise<SearchResults> => {
     const marketDates = getMarketDates(now);
-    const {results} = getOnlyRow(
-      await searchQuery(db).execute({
-        query,
-        includesCredits: query.length >= MIN_CREDIT_QUERY_LENGTH,
-        ...matcher.getParameters(query),
-      }),
-    );
+    const {results} = getOnlyRow(await searchQuery(db).execute({query}));
     return {
       productions: results.productions.map(({card, matchedCredit}) => ({
         ...toCard(card, marketDates),
@@ -39,9 +37,16 @@ function defineSearch(matcher: SearchMatcher) {
 }
 
 const searchByPrefix = defineSearch(prefixMatcher);
-const searchWithTypo = defineSearch(typoMatcher);
+const searchBySimilarity = defineSearch(similarityMatcher);
 
-/** Assumes a typo only when nothing matches the query as typed. */
+function hasMatch({productions, venues}: SearchResults): boolean {
+  return productions.length + venues.length > 0;
+}
+
+/**
+ * Returns the first of these that finds anything: the query as typed, the query
+ * with its spelling corrected, and titles or venue names that resemble it.
+ */
 export async function searchCatalogue(
   db: PooledDatabase,
   text: string,
@@ -52,13 +57,19 @@ export async function searchCatalogue(
     return {productions: [], venues: []};
   }
   const results = await searchByPrefix(db, query, now);
-  const hasMatch = results.productions.length + results.venues.length > 0;
-  if (hasMatch || query.length < MIN_TYPO_QUERY_LENGTH) {
+  if (hasMatch(results) || query.length < MIN_TYPO_QUERY_LENGTH) {
     return results;
   }
+
+  const correctedQuery = await correctSpelling(db, query);
+  const correctedResults = await searchByPrefix(db, correctedQuery, now);
+  if (hasMatch(correctedResults)) {
+    return correctedResults;
+  }
+
   return runTransaction(db, async tx => {
-    // At the default of 0.6, "bernrda" misses "Bernarda".
-    await tx.execute(sql`set local pg_trgm.word_similarity_threshold = 0.4`);
-    return searchWithTypo(tx, query, now);
+    // At the default of 0.6, "bernrd" misses "Bernarda".
+    await tx.execute(sql`set local pg_trgm.word_similarity_threshold = 0.5`);
+    return searchBySimilarity(tx, query, now);
   });
 }

@@ -175,3 +175,34 @@ export const catalogueEditCounts = pgTable('catalogue_edit_counts', {
   id: idColumn(),
   editCount: bigint({mode: 'number'}).notNull(),
 });
+
+/**
+ * Written by triggers: a row for each word of a title, credit or venue name. It
+ * repeats what ranking needs, so that a search reads one index range and no table.
+ */
+export const searchTerms = pgTable(
+  'search_terms',
+  {
+    word: text().notNull(),
+    foldedText: text().notNull(),
+    productionId: uuid().references(() => productions.id, {
+      onDelete: 'cascade',
+    }),
+    creditPosition: integer(),
+    closingDate: date(),
+    venueId: uuid().references(() => venues.id, {onDelete: 'cascade'}),
+  },
+  table => [
+    index('search_terms_by_word').on(
+      table.word.op('text_pattern_ops'),
+      table.productionId,
+      table.creditPosition,
+      table.closingDate,
+      table.foldedText,
+    ),
+    index('search_terms_of_venues')
+      .on(table.word.op('text_pattern_ops'), table.venueId)
+      .where(sql`${table.venueId} is not null`),
+    index('search_terms_by_production').on(table.productionId),
+  ],
+);

@@ -36,6 +36,8 @@ export function connectDatabase(
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Compiling a query takes up to a second, far longer than running any of ours.
+    onConnect: client => client.query('set jit = off'),
     ...poolOptions,
   });
   // An 'error' event without a listener would end the process. The pool emits

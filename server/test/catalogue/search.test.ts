@@ -21,6 +21,8 @@ test.each([
   ['hamelt', 'Hamlet'],
   ['hmalet', 'Hamlet'],
   ['bernrda', 'La casa de Bernarda Alba'],
+  ['bernrd', 'La casa de Bernarda Alba'],
+  ['la csaa de bern', 'La casa de Bernarda Alba'],
 ])('"%s" finds %s', async (query, title) => {
   await server.createProduction({title});
   await server.createProduction({title: 'Uncle Vanya'});
@@ -62,6 +64,45 @@ test('a credit match names the person once', async () => {
   expect((await getResults('ines ferr')).productions).toMatchObject([
     {matchedCredit: credit},
   ]);
+});
+
+test('a credit is found despite a typo', async () => {
+  const credits = [{role: 'Writer', name: 'Federico García Lorca'}];
+  await server.createProduction({title: 'Yerma', credits});
+  expect(await searchTitles('lorka')).toEqual(['Yerma']);
+});
+
+test('a common first name finds a current production among many closed credits', async () => {
+  const {id} = await server.createProduction({closingDate: '2021-01-01'});
+  await server.query(`
+    insert into credits (production_id, position, role, name, folded_name)
+    select '${id}', generate_series(1, 1000), 'Cast', 'Ana Paz', 'ana paz'`);
+  const credits = [{role: 'Cast', name: 'Ana Ríos'}];
+  await server.createProduction({title: 'Yerma', credits});
+  expect((await searchTitles('ana'))[0]).toBe('Yerma');
+});
+
+test.each([
+  `update productions set folded_title = 'medea'`,
+  `update works set folded_title = 'medea'`,
+  `update credits set folded_name = 'medea'`,
+])('search follows "%s"', async statement => {
+  const credits = [{role: 'Cast', name: 'Ana Ríos'}];
+  await server.createProduction({title: 'Yerma', credits});
+  await server.query(statement);
+  expect(await searchTitles('med')).toEqual(['Yerma']);
+});
+
+test('a deleted credit no longer matches', async () => {
+  await server.createProduction({credits: [{role: 'Cast', name: 'Ana Ríos'}]});
+  await server.query('delete from credits');
+  expect(await searchTitles('rios')).toEqual([]);
+});
+
+test('a renamed venue no longer matches its former name', async () => {
+  await server.createVenue({name: 'Maipo'});
+  await server.query(`update venues set folded_name = 'astral'`);
+  expect((await getResults('maipo')).venues).toEqual([]);
 });
 
 test('a production that opens beyond 60 days is found', async () => {
