@@ -1,8 +1,8 @@
-import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatISO} from 'date-fns/formatISO';
-import {getISODay} from 'date-fns/getISODay';
 import {parseISO} from 'date-fns/parseISO';
+import {DAY_MS} from './durations';
+import {getLocalDate} from './startTime';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -11,8 +11,11 @@ export function formatLocalDate(date: Date | number): string {
   return formatISO(date, {representation: 'date'});
 }
 
+// A date without a time parses as UTC, in which every day has the same length.
+// That is several times faster than date-fns, and filters call this in loops.
 export function addDaysToDate(localDate: string, dayCount: number): string {
-  return formatLocalDate(addDays(parseISO(localDate), dayCount));
+  const date = new Date(Date.parse(localDate) + dayCount * DAY_MS);
+  return getLocalDate(date.toISOString());
 }
 
 export function countDaysBetween(fromDate: string, toDate: string): number {
@@ -21,5 +24,5 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
 
 /** Monday is 1 and Sunday is 7. */
 export function getWeekday(localDate: string): number {
-  return getISODay(parseISO(localDate));
+  return new Date(localDate).getUTCDay() || 7;
 }
