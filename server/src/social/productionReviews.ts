@@ -9,6 +9,7 @@ import {getMarketDates} from '../catalogue/marketDates';
 import {assertProductionExists} from '../catalogue/assertProductionExists';
 import type {ServerContext} from '../context';
 import {definePreparedQuery} from '../database/preparedQuery';
+import {selectEntry} from '../diary/entry';
 import {logEntries} from '../diary/tables';
 import {buildPage, decodeCursor} from '../http/cursor';
 import {
@@ -55,7 +56,10 @@ export const reviewOrder = sql`${isLeading} desc, ${activityOrder}`;
 
 const reviewsQuery = definePreparedQuery(db =>
   db
-    .select(reviewColumns)
+    .select({
+      ...reviewColumns,
+      entry: selectEntry({productionId: sql.placeholder('productionId')}),
+    })
     .from(logEntries)
     .where(sql`${logEntries.id} = any(array(${reviewPageIds}))`)
     .orderBy(reviewOrder)
