@@ -1,7 +1,6 @@
 import {SECOND_MS} from '@bambalina/core/time/durations';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -16,6 +15,7 @@ import {registerErrorHandlers, sendError} from './http/errorHandler';
 import {registerOpenApi} from './http/openApi';
 import {registerRoutes} from './http/registerRoutes';
 import {registerRequestLog} from './http/requestLog';
+import {registerSecurityHeaders} from './http/securityHeaders';
 import {CONTENT_SECURITY_POLICY, registerPages} from './pages/registerPages';
 
 export async function buildApp(
@@ -39,7 +39,9 @@ export async function buildApp(
   registerErrorHandlers(app);
   registerRequestLog(app);
   registerConnectionDraining(app);
-  await app.register(helmet, {contentSecurityPolicy: CONTENT_SECURITY_POLICY});
+  registerSecurityHeaders(app, {
+    contentSecurityPolicy: CONTENT_SECURITY_POLICY,
+  });
   await app.register(etag, {weak: true});
   await app.register(compress, {
     encodings: ['gzip'],

@@ -44,11 +44,15 @@ export function serializePage(
   utcOffsets: UtcOffsets,
 ): Buffer {
   const itemsEnd = `],"nextCursor":${JSON.stringify(nextCursor)},"utcOffsets":${JSON.stringify(utcOffsets)}}`;
-  return Buffer.concat([
-    ITEMS_START,
-    ...items.flatMap(({json}) => [ITEM_SEPARATOR, json]).slice(1),
-    Buffer.from(itemsEnd),
-  ]);
+  const chunks: Buffer[] = [ITEMS_START];
+  for (const {json} of items) {
+    if (chunks.length > 1) {
+      chunks.push(ITEM_SEPARATOR);
+    }
+    chunks.push(json);
+  }
+  chunks.push(Buffer.from(itemsEnd));
+  return Buffer.concat(chunks);
 }
 
 function buildSnapshot(
