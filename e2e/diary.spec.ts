@@ -197,13 +197,15 @@ test('a sheet that cannot be stored stays open and says why', async ({
   server,
 }) => {
   await signIn(page, server, user, detailPath);
+  await getButton(page, 'Rate and review').click();
+  await getScoreTile(page, 9).click();
   await page.evaluate(() => {
     Storage.prototype.setItem = IDBObjectStore.prototype.put = () => {
       throw new Error('Storage quota exceeded.');
     };
   });
 
-  await rateProduction(page, 9);
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('alert')).toContainText(
     'couldn’t be saved on this phone',
