@@ -28,7 +28,7 @@ test.beforeEach(async ({page, server}) => {
 test('matched rows and a chosen version arrive in Seen', async ({page}) => {
   await pickFile(page, HISTORY);
   await selectTab(page, '1 To choose');
-  await getButton(page, /Choose among 2 versions/).click();
+  await getButton(page, /Choose from 2 versions/).click();
   await page.getByRole('radio', {name: /St. Anne Theatre/}).click();
   await getButton(page, 'Import 2 visits').click();
   await getButton(page, 'Go to Seen').click();

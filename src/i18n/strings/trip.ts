@@ -22,7 +22,7 @@ export const trip = defineStrings({
     delete: {
       action: 'Delete trip',
       title: 'Delete this trip?',
-      message: 'Its plan and pins go. Your shows stay in Want to see.',
+      message: 'Its plan and pins are deleted. Your shows stay in Want to see.',
       confirm: 'Delete',
     },
     planForMe: 'Plan for me',
@@ -108,9 +108,9 @@ export const trip = defineStrings({
     explanation:
       'El plan deja {{gapMin}} minutos entre obras. Fijá una función para conservarla o sacá la que no te sirva.',
     cancelledNotice_one:
-      'Se canceló una función de tu plan. Tocá Armar mi plan para buscar otra.',
+      'Se suspendió una función de tu plan. Tocá Armar mi plan para buscar otra.',
     cancelledNotice_other:
-      'Se cancelaron {{count}} funciones de tu plan. Tocá Armar mi plan para buscar otras.',
+      'Se suspendieron {{count}} funciones de tu plan. Tocá Armar mi plan para buscar otras.',
     clashNotice:
       'Cambió una duración y ahora hay obras de tu plan que se superponen. Sacá una, o Armar mi plan elige por vos.',
     views: {label: 'Vista', plan: 'Mi plan', allDays: 'Todos los días'},
@@ -124,7 +124,7 @@ export const trip = defineStrings({
       planned: 'En tu plan',
       plannedAt: 'Planeada para el {{start}}',
       dropped: 'La sacaste',
-      cancelled: 'Se canceló después de que la planeaste',
+      cancelled: 'Se suspendió después de que la planeaste',
     },
     pin: 'Fijar',
     pinned: 'Fijada',
