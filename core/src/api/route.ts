@@ -31,6 +31,8 @@ export type RouteTable = Record<string, Route>;
 
 export const idParamsSchema = z.object({id: idSchema});
 
+export const userIdParamsSchema = z.object({userId: idSchema});
+
 export const emptyResponseSchema = z.object({});
 
 export const errorResponseSchema = z.object({

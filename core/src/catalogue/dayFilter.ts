@@ -7,7 +7,7 @@ export const WEEKDAY_WINDOW_MS = 14 * DAY_MS;
 
 export const RELATIVE_DAYS = ['today', 'tomorrow'] as const;
 
-export type RelativeDay = (typeof RELATIVE_DAYS)[number];
+type RelativeDay = (typeof RELATIVE_DAYS)[number];
 
 export interface DayFilter {
   /** Monday is 1. */

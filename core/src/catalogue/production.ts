@@ -26,7 +26,7 @@ export const cardSchema = z.object({
   venue: venueSummarySchema,
 });
 
-export const creditSchema = z.object({name: z.string(), role: z.string()});
+export const creditSchema = z.object({role: z.string(), name: z.string()});
 
 export const productionDetailSchema = cardSchema.extend({
   work: z.object({id: z.string(), title: z.string()}),

@@ -4,10 +4,13 @@ import {listingCardSchema} from './listing';
 import {MARKET_NAMES} from './markets';
 import {venueSummarySchema, type VenueSummary} from './production';
 
-export const venueDetailSchema = venueSummarySchema.extend({
+export const venueSchema = venueSummarySchema.extend({
   address: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+});
+
+export const venueDetailSchema = venueSchema.extend({
   productions: z
     .array(listingCardSchema)
     .describe('Running productions, then upcoming ones; never closed ones'),

@@ -1,7 +1,8 @@
 import {z} from 'zod';
+import {createOptionalTextSchema} from '../validation/formFields';
 import {withMessage} from '../validation/issueMessage';
 import {localDateSchema} from '../validation/scalars';
-import {createBlankableTextSchema, createTextSchema} from '../validation/text';
+import {createTextSchema} from '../validation/text';
 
 export const SCORES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 export const MAX_REVIEW_LENGTH = 2000;
@@ -35,18 +36,12 @@ export const visitFieldsSchema = z.object({
 });
 
 /** In a form, blank text clears the field; the API refuses it. */
-function createFormTextSchema(maxLength: number) {
-  return createBlankableTextSchema(maxLength)
-    .transform(text => text || null)
-    .nullish();
-}
-
 export const entryFormSchema = entryFieldsSchema.extend({
-  reviewText: createFormTextSchema(MAX_REVIEW_LENGTH),
+  reviewText: createOptionalTextSchema(reviewTextSchema).nullish(),
 });
 
 export const visitFormSchema = visitFieldsSchema.partial().extend({
-  note: createFormTextSchema(MAX_VISIT_NOTE_LENGTH),
+  note: createOptionalTextSchema(visitNoteSchema).nullish(),
 });
 
 export type EntryFields = z.output<typeof entryFieldsSchema>;

@@ -1,5 +1,6 @@
 import type {Market} from '../catalogue/markets';
 import type {Card} from '../catalogue/production';
+import {getYear} from '../time/localDate';
 import {getMonth} from '../time/month';
 import type {Visit} from './entry';
 import {compareSeenDates} from './visits';
@@ -28,19 +29,16 @@ export interface MonthHeading {
   visitCount: number;
 }
 
-function getYear({seenOn}: Visit): string | undefined {
-  return seenOn?.slice(0, 4);
+function matchesYear({seenOn}: Visit, year: string | null): boolean {
+  return year === null || (seenOn !== null && getYear(seenOn) === year);
 }
 
-function matchesYear(visit: Visit, year: string | null): boolean {
-  return year === null || getYear(visit) === year;
-}
-
-/** Latest first. */
-export function listSeenYears(entries: VisitedEntry[]): string[] {
-  const visits = entries.flatMap(entry => entry.visits);
-  const years = new Set(visits.flatMap(visit => getYear(visit) ?? []));
-  return [...years].sort().reverse();
+/** Returns each year that has a visit, latest first. */
+export function listSeenYears(entries: {visits: Visit[]}[]): string[] {
+  const dates = entries
+    .flatMap(({visits}) => visits)
+    .flatMap(({seenOn}) => seenOn ?? []);
+  return [...new Set(dates.map(getYear))].sort().reverse();
 }
 
 /** An entry matches a year if any of its visits does. */

@@ -10,7 +10,7 @@ export interface TimelineEvent {
   localDate: string;
 }
 
-export interface TimelineSummary {
+interface TimelineSummary {
   /** The save that created the current entry, if there is an entry. */
   creation: TimelineEvent | undefined;
   /** The last save that created an entry, even one removed since. */

@@ -14,14 +14,11 @@ import {
 } from '../catalogue/fields';
 import {genreSchema} from '../catalogue/genres';
 import {marketSchema} from '../catalogue/markets';
-import {scheduleSlotSchema} from '../catalogue/scheduleSlot';
+import {scheduleSlotsSchema} from '../catalogue/scheduleSlot';
 import {IMAGE_PATH_PREFIX} from '../images/imageUrl';
 import {imageIdSchema} from '../images/routes';
 import {withMessage} from '../validation/issueMessage';
 import {idSchema, instantSchema, localDateSchema} from '../validation/scalars';
-import {normalizeSlots} from './weeklyTimes';
-
-const MAX_SLOT_COUNT = 70;
 
 function isImagePath(url: string): boolean {
   const imageId = url.slice(IMAGE_PATH_PREFIX.length);
@@ -74,11 +71,7 @@ export const productionFieldsSchema = z.object({
 });
 
 export const scheduleFieldsSchema = z.object({
-  slots: z
-    .array(scheduleSlotSchema)
-    .min(1)
-    .max(MAX_SLOT_COUNT)
-    .overwrite(normalizeSlots),
+  slots: scheduleSlotsSchema,
   startsOn: localDateSchema.optional().describe('Defaults to the opening date'),
   endsOn: localDateSchema.nullish(),
 });

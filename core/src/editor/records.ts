@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {genreSchema} from '../catalogue/genres';
-import {cardSchema, venueSummarySchema} from '../catalogue/production';
+import {cardSchema, creditSchema} from '../catalogue/production';
 import {scheduleSlotSchema} from '../catalogue/scheduleSlot';
+import {venueSchema} from '../catalogue/venue';
 
 export const ATTENTION_REASONS = [
   'noPerformances',
@@ -11,10 +12,7 @@ export const ATTENTION_REASONS = [
 
 export const attentionReasonSchema = z.enum(ATTENTION_REASONS);
 
-export const venueRecordSchema = venueSummarySchema.extend({
-  address: z.string().nullable(),
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
+export const venueRecordSchema = venueSchema.extend({
   productionCount: z.number(),
   revision: z.number(),
 });
@@ -32,7 +30,7 @@ export const productionRecordSchema = cardSchema.extend({
   venueId: z.string(),
   synopsis: z.string().nullable(),
   ticketUrl: z.string().nullable(),
-  credits: z.array(z.object({role: z.string(), name: z.string()})),
+  credits: z.array(creditSchema),
   attentionReasons: z.array(attentionReasonSchema),
   venueToday: z.string().describe('Today’s date at the venue'),
   revision: z.number(),

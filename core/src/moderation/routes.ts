@@ -4,17 +4,15 @@ import {createPageSchema, pageQuerySchema} from '../api/pagination';
 import {
   emptyResponseSchema,
   idParamsSchema,
+  userIdParamsSchema,
   type RouteTable,
 } from '../api/route';
-import {idSchema} from '../validation/scalars';
 import {
   caseStatusSchema,
   decisionSchema,
   moderationCaseSchema,
   reportReasonSchema,
 } from './report';
-
-const userParamsSchema = z.object({userId: idSchema});
 
 export const moderationRoutes = {
   reportReview: {
@@ -58,7 +56,7 @@ export const moderationRoutes = {
     path: '/editor/suspensions/:userId',
     access: 'editor',
     summary: 'Suspends an account and hides its review texts',
-    params: userParamsSchema,
+    params: userIdParamsSchema,
     response: emptyResponseSchema,
   },
   liftSuspension: {
@@ -66,7 +64,7 @@ export const moderationRoutes = {
     path: '/editor/suspensions/:userId',
     access: 'editor',
     summary: 'Lifts an account’s suspension',
-    params: userParamsSchema,
+    params: userIdParamsSchema,
     response: emptyResponseSchema,
   },
 } as const satisfies RouteTable;

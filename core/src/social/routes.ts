@@ -4,16 +4,14 @@ import {createPageSchema, pageQuerySchema} from '../api/pagination';
 import {
   emptyResponseSchema,
   idParamsSchema,
+  userIdParamsSchema,
   type RouteTable,
 } from '../api/route';
 import {entrySchema} from '../diary/entry';
-import {idSchema} from '../validation/scalars';
 import {searchQuerySchema} from '../validation/text';
 import {agreementSchema} from './agreement';
 import {followStateSchema, personSchema, profileSchema} from './profile';
 import {friendScoreSchema, likeStateSchema, reviewSchema} from './review';
-
-const userParamsSchema = z.object({userId: idSchema});
 
 const peopleQuerySchema = pageQuerySchema.extend({
   q: searchQuerySchema.default(''),
@@ -83,7 +81,7 @@ export const socialRoutes = {
     path: '/follows/:userId',
     access: 'user',
     summary: 'Follows a user',
-    params: userParamsSchema,
+    params: userIdParamsSchema,
     response: followStateSchema,
   },
   unfollowUser: {
@@ -91,7 +89,7 @@ export const socialRoutes = {
     path: '/follows/:userId',
     access: 'user',
     summary: 'Stops following a user',
-    params: userParamsSchema,
+    params: userIdParamsSchema,
     response: followStateSchema,
   },
   blockUser: {
@@ -99,7 +97,7 @@ export const socialRoutes = {
     path: '/blocks/:userId',
     access: 'user',
     summary: 'Blocks a user and ends follows in both directions',
-    params: userParamsSchema,
+    params: userIdParamsSchema,
     response: emptyResponseSchema,
   },
   unblockUser: {
@@ -107,7 +105,7 @@ export const socialRoutes = {
     path: '/blocks/:userId',
     access: 'user',
     summary: 'Removes the caller’s block of a user',
-    params: userParamsSchema,
+    params: userIdParamsSchema,
     response: emptyResponseSchema,
   },
   listBlockedUsers: {

@@ -5,7 +5,7 @@ import {
   getKnownHours,
   listVisitYears,
   summarizeYear,
-  type DiaryRecord,
+  type ProductionEntry,
 } from './yearSummary';
 
 interface RecordValues extends Partial<Card> {
@@ -18,7 +18,7 @@ function createRecord({
   score,
   dates = ['2026-05-01'],
   ...values
-}: RecordValues = {}): DiaryRecord {
+}: RecordValues = {}): ProductionEntry {
   return {
     production: {
       id: 'hamlet',

@@ -4,11 +4,13 @@ import type {Card, VenueSummary} from '../catalogue/production';
 import type {EntryValues} from '../diary/change';
 import {SCORES} from '../diary/fields';
 import {rankEntries} from '../diary/ranking';
+import {listSeenYears} from '../diary/seenList';
+import {getYear} from '../time/localDate';
 
 const MONTH_COUNT = 12;
 const TOP_LIST_LENGTH = 5;
 
-export interface DiaryRecord {
+export interface ProductionEntry {
   production: Card;
   entry: Pick<EntryValues, 'score' | 'visits'> | null;
 }
@@ -19,7 +21,7 @@ export interface DatedVisit {
   seenOn: string;
 }
 
-export interface Frequency<Value> {
+interface Frequency<Value> {
   value: Value;
   visitCount: number;
 }
@@ -45,10 +47,6 @@ export interface YearSummary {
   topRated: DatedVisit[];
 }
 
-function getYear(localDate: string): string {
-  return localDate.slice(0, 4);
-}
-
 function getMonthIndex(localDate: string): number {
   return Number(localDate.slice(5, 7)) - 1;
 }
@@ -58,7 +56,7 @@ function sumValues(values: number[]): number {
 }
 
 /** Latest first. */
-function listDatedVisits({production, entry}: DiaryRecord): DatedVisit[] {
+function listDatedVisits({production, entry}: ProductionEntry): DatedVisit[] {
   return (
     entry?.visits.flatMap(({seenOn}) =>
       seenOn === null ? [] : {production, score: entry.score, seenOn},
@@ -85,23 +83,19 @@ function findMostFrequent<Value>(
     .slice(0, TOP_LIST_LENGTH);
 }
 
-/** Returns each year that has a visit, latest first. */
-export function listVisitYears(records: DiaryRecord[]): string[] {
-  const years = records
-    .flatMap(listDatedVisits)
-    .map(({seenOn}) => getYear(seenOn));
-  return [...new Set(years)].sort().reverse();
+export function listVisitYears(records: ProductionEntry[]): string[] {
+  return listSeenYears(records.flatMap(({entry}) => entry ?? []));
 }
 
 /** Undated visits belong to no year. */
-export function countUndatedVisits(records: DiaryRecord[]): number {
+export function countUndatedVisits(records: ProductionEntry[]): number {
   return records
     .flatMap(({entry}) => entry?.visits ?? [])
     .filter(({seenOn}) => seenOn === null).length;
 }
 
 export function summarizeYear(
-  records: DiaryRecord[],
+  records: ProductionEntry[],
   year: string,
 ): YearSummary {
   const visitsByProduction = records.map(record =>

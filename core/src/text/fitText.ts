@@ -1,6 +1,6 @@
 import {estimateTextWidth} from './textWidth';
 
-export interface TextConstraints {
+interface TextConstraints {
   width: number;
   height: number;
   maxLines: number;
@@ -12,7 +12,7 @@ export interface TextConstraints {
   lineHeight: number;
 }
 
-export interface FittedText {
+interface FittedText {
   lines: string[];
   fontSize: number;
 }

@@ -22,6 +22,11 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
   return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
 }
 
+/** Returns `YYYY`. */
+export function getYear(localDate: string): string {
+  return localDate.slice(0, 4);
+}
+
 /** Monday is 1 and Sunday is 7. */
 export function getWeekday(localDate: string): number {
   return new Date(localDate).getUTCDay() || 7;

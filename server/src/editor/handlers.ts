@@ -6,7 +6,7 @@ import {getPerformance, listPerformances} from './readPerformances';
 import {getProduction, listProductions} from './readProductions';
 import {getSchedule, listSchedules} from './readSchedules';
 import {getVenue, listAreas, listVenues} from './readVenues';
-import {createWork, deleteWork, getWork, listWorks, updateWork} from './works';
+import {getWork, listWorks} from './readWorks';
 import {
   createPerformance,
   deletePerformance,
@@ -19,6 +19,7 @@ import {
 } from './writeProductions';
 import {createSchedule, deleteSchedule, updateSchedule} from './writeSchedules';
 import {createVenue, deleteVenue, updateVenue} from './writeVenues';
+import {createWork, deleteWork, updateWork} from './writeWorks';
 
 export function createEditorHandlers(
   context: ServerContext,

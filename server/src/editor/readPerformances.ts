@@ -5,11 +5,11 @@ import type {PerformanceRecord} from '@bambalina/core/editor/records';
 import {idSchema, instantSchema} from '@bambalina/core/validation/scalars';
 import {and, eq, getTableColumns, gte, sql} from 'drizzle-orm';
 import {z} from 'zod';
+import {isPerformanceInRun} from '../catalogue/editing/applyRunDates';
 import {performances, productions, venues} from '../catalogue/tables';
 import type {Database} from '../database/connection';
 import {buildPage, decodeCursor} from '../http/cursor';
 import {formatZonedTime} from '../time/zonedTime';
-import {isPerformanceInRun} from './applyRunDates';
 import {containsWords} from './nameFilters';
 import {requireRecord} from './recordChecks';
 

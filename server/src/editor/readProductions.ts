@@ -25,6 +25,7 @@ function selectProductions(db: Database, now: number) {
   return db
     .select({
       card: cardJson,
+      isCurrent: isCurrentProduction(now),
       foldedTitle: productions.foldedTitle,
       workId: productions.workId,
       venueId: productions.venueId,
@@ -76,18 +77,10 @@ export async function listProductions(
     )
     .orderBy(sortColumns)
     .limit(limit + 1);
-  const records = rows.map(row => ({
-    ...toProductionRecord(row, now),
-    foldedTitle: row.foldedTitle,
-  }));
-  return buildPage(records, {
+  return buildPage(rows, {
     limit,
-    getSortKey: ({status, foldedTitle, id}) => [
-      status === 'closed',
-      foldedTitle,
-      id,
-    ],
-    toItem: record => record,
+    getSortKey: row => [!row.isCurrent, row.foldedTitle, row.card.id],
+    toItem: row => toProductionRecord(row, now),
   });
 }
 

@@ -1,9 +1,9 @@
+import {overlapsRun} from '@bambalina/core/catalogue/runDates';
 import {
   hasUtcOffset,
   type PerformanceEdit,
 } from '@bambalina/core/editor/fields';
 import type {PerformanceRecord} from '@bambalina/core/editor/records';
-import {overlapsRun} from '@bambalina/core/editor/runDates';
 import {getLocalDate, getLocalTime} from '@bambalina/core/time/startTime';
 import {and, eq} from 'drizzle-orm';
 import {syncPerformances} from '../catalogue/syncPerformances';

@@ -8,7 +8,11 @@ import type {DryRunQuery, Removals} from '@bambalina/core/editor/queries';
 import type {ProductionRecord} from '@bambalina/core/editor/records';
 import {IMAGE_PATH_PREFIX} from '@bambalina/core/images/imageUrl';
 import {foldText} from '@bambalina/core/text/foldText';
+import {getYear} from '@bambalina/core/time/localDate';
 import {eq} from 'drizzle-orm';
+import {applyRunDates} from '../catalogue/editing/applyRunDates';
+import {rezonePerformances} from '../catalogue/editing/marketChange';
+import {replaceCredits} from '../catalogue/editing/replaceCredits';
 import {getMarketDates} from '../catalogue/marketDates';
 import {productions, works} from '../catalogue/tables';
 import type {ServerContext} from '../context';
@@ -16,16 +20,13 @@ import type {Database} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';
 import {getOnlyRow} from '../database/rows';
 import {runTransaction} from '../database/transaction';
-import {applyRunDates} from './applyRunDates';
 import {editorErrors} from './errors';
 import {lockProduction, lockVenueMarket} from './lockProduction';
-import {rezonePerformances} from './marketChange';
 import {getProduction} from './readProductions';
 import {getNextRevision, requireRecord} from './recordChecks';
-import {replaceCredits} from './replaceCredits';
 import {trackRemovals} from './trackRemovals';
 
-const refuseInvalidColumns = mapConstraintErrors({
+const rethrowInvalidColumns = mapConstraintErrors({
   productions_run_order: editorErrors.closesBeforeOpening,
   productions_work_id_works_id_fk: editorErrors.unknownWork,
   productions_poster_image_id_images_id_fk: editorErrors.unknownPoster,
@@ -54,7 +55,7 @@ async function buildColumns(
     venueId,
     title,
     foldedTitle: foldText(title),
-    versionLabel: fields.versionLabel ?? openingDate.slice(0, 4),
+    versionLabel: fields.versionLabel ?? getYear(openingDate),
     openingDate,
     closingDate,
     status: getProductionStatus({openingDate, closingDate}, today),
@@ -75,7 +76,7 @@ export function createProduction(
       .insert(productions)
       .values(await buildColumns(tx, fields, market, clock.now()))
       .returning({id: productions.id})
-      .catch(refuseInvalidColumns);
+      .catch(rethrowInvalidColumns);
     const productionId = getOnlyRow(rows).id;
     await replaceCredits(tx, [{productionId, credits: fields.credits ?? []}]);
     return getProduction(tx, productionId, clock.now());
@@ -102,7 +103,7 @@ export function updateProduction(
         .update(productions)
         .set({...columns, revision})
         .where(eq(productions.id, productionId))
-        .catch(refuseInvalidColumns);
+        .catch(rethrowInvalidColumns);
       if (edit.credits) {
         await replaceCredits(tx, [{productionId, credits: edit.credits}]);
       }

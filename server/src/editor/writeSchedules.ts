@@ -1,16 +1,16 @@
+import {overlapsRun} from '@bambalina/core/catalogue/runDates';
 import type {ScheduleEdit, ScheduleFields} from '@bambalina/core/editor/fields';
 import type {DryRunQuery, Removals} from '@bambalina/core/editor/queries';
 import type {ScheduleRecord} from '@bambalina/core/editor/records';
-import {overlapsRun} from '@bambalina/core/editor/runDates';
 import {addDaysToDate} from '@bambalina/core/time/localDate';
 import {eq} from 'drizzle-orm';
+import {syncKeepingCancelledDates} from '../catalogue/editing/cancelledDates';
 import {syncPerformances} from '../catalogue/syncPerformances';
 import {schedules} from '../catalogue/tables';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {getOnlyRow} from '../database/rows';
 import {runTransaction} from '../database/transaction';
-import {syncKeepingCancelledDates} from './cancelledDates';
 import {editorErrors} from './errors';
 import {lockProduction, type LockedProduction} from './lockProduction';
 import {getSchedule} from './readSchedules';

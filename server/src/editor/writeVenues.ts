@@ -2,19 +2,19 @@ import type {VenueEdit, VenueFields} from '@bambalina/core/editor/fields';
 import type {VenueRecord} from '@bambalina/core/editor/records';
 import {foldText} from '@bambalina/core/text/foldText';
 import {eq} from 'drizzle-orm';
+import {loadAreaResolver} from '../catalogue/editing/areas';
+import {applyMarketChange} from '../catalogue/editing/marketChange';
 import {venues} from '../catalogue/tables';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';
 import {getOnlyRow} from '../database/rows';
 import {runTransaction} from '../database/transaction';
-import {loadAreaResolver} from './areas';
 import {editorErrors} from './errors';
-import {applyMarketChange} from './marketChange';
 import {getVenue} from './readVenues';
 import {getNextRevision, requireRecord} from './recordChecks';
 
-const refuseDuplicateName = mapConstraintErrors({
+const rethrowDuplicateName = mapConstraintErrors({
   venues_market_name_unique: editorErrors.duplicateVenue,
 });
 
@@ -37,7 +37,7 @@ export async function createVenue(
     .insert(venues)
     .values({...fields, ...(await deriveColumns(db, fields))})
     .returning()
-    .catch(refuseDuplicateName);
+    .catch(rethrowDuplicateName);
   return {...getOnlyRow(rows), productionCount: 0};
 }
 
@@ -59,7 +59,7 @@ export function updateVenue(
         revision: getNextRevision(venue, edit.revision),
       })
       .where(isVenue)
-      .catch(refuseDuplicateName);
+      .catch(rethrowDuplicateName);
     if (edit.market && edit.market !== venue.market) {
       const change = {oldMarket: venue.market, newMarket: edit.market};
       await applyMarketChange(tx, venueId, change, clock.now());

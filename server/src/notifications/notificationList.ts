@@ -42,7 +42,7 @@ const pageQuery = definePreparedQuery(db =>
       ),
     )
     .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(sql.placeholder('rowCount'))
+    .limit(sql.placeholder('rowLimit'))
     .prepare('list_notifications'),
 );
 
@@ -61,7 +61,7 @@ export async function listNotifications(
 ): Promise<Page<Notification>> {
   const rows = await pageQuery(db).execute({
     viewerId: viewer.id,
-    rowCount: limit + 1,
+    rowLimit: limit + 1,
     ...decodeTimeCursor(cursor),
   });
   const marketDates = getMarketDates(clock.now());

@@ -1,17 +1,9 @@
 import {count, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
-import {
-  credits,
-  productions,
-  schedules,
-  venues,
-  works,
-} from '../catalogue/tables';
+import {creditsJson} from '../catalogue/productionDetail';
+import {productions, schedules, venues, works} from '../catalogue/tables';
 import type {Database} from '../database/connection';
 import {selectJsonObject, type SelectedValue} from '../database/json';
-import type {Credits} from './catalogueFile/creditsCell';
 import type {SchedulePeriod} from './catalogueFile/scheduleCell';
-
-const creditJson = selectJsonObject({role: credits.role, name: credits.name});
 
 const periodJson = selectJsonObject({
   slots: schedules.slots,
@@ -34,22 +26,19 @@ const productionJson = selectJsonObject({
   synopsis: productions.synopsis,
   runtimeMin: productions.runtimeMin,
   ticketUrl: productions.ticketUrl,
-  credits: sql<Credits>`array(
-    select ${creditJson} from ${credits}
-    where ${credits.productionId} = ${productions.id}
-    order by ${credits.position})`,
+  credits: creditsJson,
   schedule: sql<SchedulePeriod[]>`array(
     select ${periodJson} from ${schedules}
     where ${schedules.productionId} = ${productions.id})`,
 });
 
-export type VenueRecord = typeof venues.$inferSelect;
-export type WorkRecord = typeof works.$inferSelect;
-export type ProductionRecord = SelectedValue<typeof productionJson>;
+export type VenueValues = typeof venues.$inferSelect;
+export type WorkValues = typeof works.$inferSelect;
+export type ProductionValues = SelectedValue<typeof productionJson>;
 
 export function loadWorks(
   db: Database,
-): Promise<{work: WorkRecord; productionCount: number}[]> {
+): Promise<{work: WorkValues; productionCount: number}[]> {
   return db
     .select({work: workJson, productionCount: count(productions.id)})
     .from(works)

@@ -1,6 +1,6 @@
-import {createOptionalTextSchema} from '@bambalina/core/editor/formFields';
+import {clampToRun} from '@bambalina/core/catalogue/runDates';
 import type {ProductionRecord} from '@bambalina/core/editor/records';
-import {clampToRun} from '@bambalina/core/editor/runDates';
+import {createOptionalTextSchema} from '@bambalina/core/validation/formFields';
 import {localDateSchema} from '@bambalina/core/validation/scalars';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,8 +1,8 @@
+import {groupSlotsByTime} from '@bambalina/core/catalogue/weeklyTimes';
 import type {
   ProductionRecord,
   ScheduleRecord,
 } from '@bambalina/core/editor/records';
-import {groupSlotsByTime} from '@bambalina/core/editor/weeklyTimes';
 import {useTranslation} from 'react-i18next';
 import {CardRow} from '../../components/CardRow';
 import {QueryBoundary} from '../../components/QueryBoundary';

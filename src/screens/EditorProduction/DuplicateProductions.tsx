@@ -1,4 +1,4 @@
-import {overlapsRun} from '@bambalina/core/editor/runDates';
+import {overlapsRun} from '@bambalina/core/catalogue/runDates';
 import {DuplicateNotice} from '../../components/editor/DuplicateNotice';
 import {ProductionRecordRow} from '../../components/editor/ProductionRecordRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';

@@ -6,12 +6,12 @@ import {
   titleSchema,
   versionLabelSchema,
 } from '@bambalina/core/catalogue/fields';
+import type {ProductionRecord} from '@bambalina/core/editor/records';
 import {
   createOptionalNumberSchema,
   createOptionalTextSchema,
   requiredChoiceSchema,
-} from '@bambalina/core/editor/formFields';
-import type {ProductionRecord} from '@bambalina/core/editor/records';
+} from '@bambalina/core/validation/formFields';
 import {localDateSchema} from '@bambalina/core/validation/scalars';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';

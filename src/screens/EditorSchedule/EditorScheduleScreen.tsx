@@ -1,12 +1,10 @@
+import {normalizeSlots} from '@bambalina/core/catalogue/scheduleSlot';
+import {flattenWeeklyTimes} from '@bambalina/core/catalogue/weeklyTimes';
 import {isSameValue} from '@bambalina/core/editor/changedFields';
 import type {
   ProductionRecord,
   ScheduleRecord,
 } from '@bambalina/core/editor/records';
-import {
-  flattenWeeklyTimes,
-  normalizeSlots,
-} from '@bambalina/core/editor/weeklyTimes';
 import {useTranslation} from 'react-i18next';
 import {DateField} from '../../components/editor/DateField';
 import {FormBody} from '../../components/editor/FormBody';

@@ -1,4 +1,4 @@
-import {flattenWeeklyTimes} from '@bambalina/core/editor/weeklyTimes';
+import {flattenWeeklyTimes} from '@bambalina/core/catalogue/weeklyTimes';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

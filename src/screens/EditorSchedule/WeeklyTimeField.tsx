@@ -1,5 +1,5 @@
-import {toggleItem} from '@bambalina/core/editor/toggleItem';
-import type {WeeklyTime} from '@bambalina/core/editor/weeklyTimes';
+import {toggleItem} from '@bambalina/core/arrays/toggleItem';
+import type {WeeklyTime} from '@bambalina/core/catalogue/weeklyTimes';
 import {WEEKDAYS} from '@bambalina/core/time/localDate';
 import {LATE_NIGHT_END_TIME} from '@bambalina/core/time/startTime';
 import {useTranslation} from 'react-i18next';

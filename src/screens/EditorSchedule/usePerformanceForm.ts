@@ -1,10 +1,10 @@
-import {requiredChoiceSchema} from '@bambalina/core/editor/formFields';
+import {clampToRun} from '@bambalina/core/catalogue/runDates';
 import type {
   PerformanceRecord,
   ProductionRecord,
 } from '@bambalina/core/editor/records';
-import {clampToRun} from '@bambalina/core/editor/runDates';
 import {getLocalDate, getLocalTime} from '@bambalina/core/time/startTime';
+import {requiredChoiceSchema} from '@bambalina/core/validation/formFields';
 import {z} from 'zod';
 import {useForm} from '../../hooks/useForm';
 import {useLeaveSavedForm} from '../../hooks/editor/useLeaveSavedForm';

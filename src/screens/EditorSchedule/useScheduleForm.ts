@@ -1,14 +1,14 @@
-import {createOptionalTextSchema} from '@bambalina/core/editor/formFields';
-import type {
-  ProductionRecord,
-  ScheduleRecord,
-} from '@bambalina/core/editor/records';
-import {clampToRun} from '@bambalina/core/editor/runDates';
+import {clampToRun} from '@bambalina/core/catalogue/runDates';
 import {
   flattenWeeklyTimes,
   groupSlotsByTime,
   weeklyTimeSchema,
-} from '@bambalina/core/editor/weeklyTimes';
+} from '@bambalina/core/catalogue/weeklyTimes';
+import type {
+  ProductionRecord,
+  ScheduleRecord,
+} from '@bambalina/core/editor/records';
+import {createOptionalTextSchema} from '@bambalina/core/validation/formFields';
 import {localDateSchema} from '@bambalina/core/validation/scalars';
 import {useState} from 'react';
 import {z} from 'zod';

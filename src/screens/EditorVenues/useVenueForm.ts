@@ -5,11 +5,11 @@ import {
   longitudeSchema,
 } from '@bambalina/core/catalogue/fields';
 import {venueFieldsSchema} from '@bambalina/core/editor/fields';
+import type {VenueRecord} from '@bambalina/core/editor/records';
 import {
   createOptionalNumberSchema,
   createOptionalTextSchema,
-} from '@bambalina/core/editor/formFields';
-import type {VenueRecord} from '@bambalina/core/editor/records';
+} from '@bambalina/core/validation/formFields';
 import {useState} from 'react';
 import {useForm} from '../../hooks/useForm';
 import {useSaveEdit} from '../../hooks/editor/useSaveEdit';

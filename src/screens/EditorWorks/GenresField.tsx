@@ -1,9 +1,9 @@
+import {toggleItem} from '@bambalina/core/arrays/toggleItem';
 import {
   GENRE_LABELS,
   GENRES,
   type Genre,
 } from '@bambalina/core/catalogue/genres';
-import {toggleItem} from '@bambalina/core/editor/toggleItem';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';

@@ -1,10 +1,10 @@
+import {toggleItem} from '@bambalina/core/arrays/toggleItem';
 import {
   NO_FILTERS,
   type ListingFilters,
 } from '@bambalina/core/catalogue/listingFilter';
 import type {ListingSort} from '@bambalina/core/catalogue/listingSort';
 import type {Market} from '@bambalina/core/catalogue/markets';
-import {toggleItem} from '@bambalina/core/editor/toggleItem';
 import {useStore} from 'zustand';
 import {useServices} from '../../hooks/useServices';
 import type {FilterState} from '../../store/filterStore';

@@ -1,13 +1,10 @@
-import type {creditsSchema} from '@bambalina/core/catalogue/fields';
-import type {z} from 'zod';
-
-export type Credits = z.output<typeof creditsSchema>;
+import type {Credit} from '@bambalina/core/catalogue/production';
 
 // A quoted or plain term, then the delimiter that ends it.
 const TERM_PATTERN = / *(?:"((?:[^"]|"")*)" *|([^:,;\n]*))([:,;\n]|$)/g;
 
 /** Parses `Director: A; Cast: B, "C, Jr."`. Undefined if a name or role stands alone. */
-export function parseCreditsCell(text: string): Credits | undefined {
+export function parseCreditsCell(text: string): Credit[] | undefined {
   const groups: {role: string; names: string[]}[] = [];
   let names: string[] | undefined;
   for (const [, quoted, plain = '', delimiter] of text.matchAll(TERM_PATTERN)) {
@@ -36,7 +33,7 @@ function quoteTerm(term: string): string {
   return /[:,;\r\n]|^"/.test(term) ? `"${term.replaceAll('"', '""')}"` : term;
 }
 
-export function formatCreditsCell(credits: Credits): string {
+export function formatCreditsCell(credits: Credit[]): string {
   return credits
     .map(({role, name}, index) => {
       if (role === credits[index - 1]?.role) {

@@ -1,11 +1,13 @@
-import type {ScheduleSlot} from '@bambalina/core/catalogue/scheduleSlot';
-import {scheduleFieldsSchema} from '@bambalina/core/editor/fields';
+import {
+  normalizeSlots,
+  scheduleSlotsSchema,
+  type ScheduleSlot,
+} from '@bambalina/core/catalogue/scheduleSlot';
 import {
   flattenWeeklyTimes,
   groupSlotsByTime,
-  normalizeSlots,
   type WeeklyTime,
-} from '@bambalina/core/editor/weeklyTimes';
+} from '@bambalina/core/catalogue/weeklyTimes';
 import {foldText} from '@bambalina/core/text/foldText';
 import {WEEKDAYS_BY_NAME} from '../table/calendarNames';
 
@@ -74,9 +76,7 @@ export function parseSlots(text: string): ScheduleSlot[] | undefined {
     isAfterTime = time !== undefined;
   }
   const slots = flattenWeeklyTimes(weeklyTimes);
-  return isAfterTime
-    ? scheduleFieldsSchema.shape.slots.safeParse(slots).data
-    : undefined;
+  return isAfterTime ? scheduleSlotsSchema.safeParse(slots).data : undefined;
 }
 
 /** `weekdays` is ascending. Three or more consecutive days become a range. */

@@ -1,4 +1,4 @@
-import {overlapsRun} from '@bambalina/core/editor/runDates';
+import {overlapsRun} from '@bambalina/core/catalogue/runDates';
 import {foldText} from '@bambalina/core/text/foldText';
 import {sql} from 'drizzle-orm';
 import {productions} from '../../catalogue/tables';
@@ -7,26 +7,26 @@ import {faultMessages, type ReportFault} from '../catalogueFile/faults';
 import type {ProductionRow} from '../catalogueFile/rowSchema';
 import {
   loadProductions,
-  type ProductionRecord,
-  type VenueRecord,
+  type ProductionValues,
+  type VenueValues,
 } from '../storedCatalogue';
 import {iterateInSlices} from '../table/iterateInSlices';
 import {getTitleKey} from './plan';
 
 export interface RowAtVenue {
   row: ProductionRow;
-  venue: VenueRecord;
+  venue: VenueValues;
 }
 
 function getRunKey(venueId: string, title: string): string {
   return `${venueId} ${getTitleKey(title)}`;
 }
 
-function hasSameOpening(row: ProductionRow, run: ProductionRecord): boolean {
+function hasSameOpening(row: ProductionRow, run: ProductionValues): boolean {
   return row.openingDate === run.openingDate;
 }
 
-function hasOverlap(row: ProductionRow, run: ProductionRecord): boolean {
+function hasOverlap(row: ProductionRow, run: ProductionValues): boolean {
   return overlapsRun(run, row.openingDate, row.closingDate ?? null);
 }
 
@@ -42,8 +42,8 @@ async function loadCandidates(db: Database, rows: RowAtVenue[]) {
       or ${productions.foldedTitle} = any(${sql.param([...foldedTitles])})`,
   );
 
-  const runsById = new Map<string, ProductionRecord>();
-  const runsByKey = new Map<string, Set<ProductionRecord>>();
+  const runsById = new Map<string, ProductionValues>();
+  const runsByKey = new Map<string, Set<ProductionValues>>();
   for await (const {production} of iterateInSlices(storedRows)) {
     const key = getRunKey(production.venueId, production.title);
     const runs = runsByKey.get(key) ?? new Set();
@@ -87,13 +87,13 @@ export async function matchProductions(
   db: Database,
   rows: RowAtVenue[],
   reportFault: ReportFault,
-): Promise<Map<ProductionRow, ProductionRecord>> {
+): Promise<Map<ProductionRow, ProductionValues>> {
   const {runsById, runsByKey: unmatchedRuns} = await loadCandidates(db, rows);
-  const matches = new Map<ProductionRow, ProductionRecord>();
+  const matches = new Map<ProductionRow, ProductionValues>();
 
   function addMatch(
     row: ProductionRow,
-    run: ProductionRecord | undefined,
+    run: ProductionValues | undefined,
   ): void {
     if (run) {
       matches.set(row, run);

@@ -1,9 +1,9 @@
 import {foldText} from '@bambalina/core/text/foldText';
 import type {ColumnKey} from '../catalogueFile/columns';
 import type {
-  ProductionRecord,
-  VenueRecord,
-  WorkRecord,
+  ProductionValues,
+  VenueValues,
+  WorkValues,
 } from '../storedCatalogue';
 import {normalizeCellText} from '../table/cellText';
 import {iterateInSlices} from '../table/iterateInSlices';
@@ -23,18 +23,18 @@ export interface PlannedRecord<Values> extends Draft<Values> {
   changedColumns: ColumnKey[];
 }
 
-export type PlannedProduction = PlannedRecord<ProductionRecord>;
+export type PlannedProduction = PlannedRecord<ProductionValues>;
 
 export interface ImportPlan {
-  venues: PlannedRecord<VenueRecord>[];
-  works: PlannedRecord<WorkRecord>[];
+  venues: PlannedRecord<VenueValues>[];
+  works: PlannedRecord<WorkValues>[];
   productions: PlannedProduction[];
 }
 
 type ColumnValues = Partial<Record<ColumnKey, string | number | null>>;
 
 /** Text is compared as the table reader would return it. */
-function isSameValue(first: unknown, second: unknown): boolean {
+function isSameCellValue(first: unknown, second: unknown): boolean {
   return (
     first === second ||
     (typeof first === 'string' &&
@@ -53,7 +53,7 @@ export function toPlannedRecord<Values>(
   const before = toColumnValues(stored);
   const after = toColumnValues(values);
   const changedColumns = (Object.keys(after) as ColumnKey[]).filter(
-    key => !isSameValue(before[key], after[key]),
+    key => !isSameCellValue(before[key], after[key]),
   );
   return {rowNumber, stored, values, changedColumns};
 }

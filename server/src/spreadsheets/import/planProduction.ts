@@ -1,19 +1,20 @@
+import {getYear} from '@bambalina/core/time/localDate';
 import {randomUUID} from 'node:crypto';
 import {formatCreditsCell} from '../catalogueFile/creditsCell';
 import {faultMessages, type ReportFault} from '../catalogueFile/faults';
 import type {ProductionRow} from '../catalogueFile/rowSchema';
 import {formatScheduleCell} from '../catalogueFile/scheduleCell';
-import type {ProductionRecord} from '../storedCatalogue';
+import type {ProductionValues} from '../storedCatalogue';
 import type {RowAtVenue} from './matchProductions';
 import {toPlannedRecord, type PlannedProduction} from './plan';
 
 interface MatchedRow extends RowAtVenue {
-  stored: ProductionRecord | undefined;
+  stored: ProductionValues | undefined;
   workId: string;
 }
 
 /** An empty cell keeps the stored value. Defaults apply only to a new production. */
-function mergeRow({row, venue, stored, workId}: MatchedRow): ProductionRecord {
+function mergeRow({row, venue, stored, workId}: MatchedRow): ProductionValues {
   return {
     id: stored?.id ?? row.id ?? randomUUID(),
     revision: stored?.revision ?? 0,
@@ -22,7 +23,7 @@ function mergeRow({row, venue, stored, workId}: MatchedRow): ProductionRecord {
     workId,
     title: stored && stored.id !== row.id ? stored.title : row.title,
     versionLabel:
-      row.versionLabel ?? stored?.versionLabel ?? row.openingDate.slice(0, 4),
+      row.versionLabel ?? stored?.versionLabel ?? getYear(row.openingDate),
     openingDate: row.openingDate,
     closingDate: row.closingDate ?? stored?.closingDate ?? null,
     synopsis: row.synopsis ?? stored?.synopsis ?? null,
@@ -33,9 +34,9 @@ function mergeRow({row, venue, stored, workId}: MatchedRow): ProductionRecord {
   };
 }
 
-function checkDates(
+function reportInvalidDates(
   row: ProductionRow,
-  {openingDate, closingDate, schedule}: ProductionRecord,
+  {openingDate, closingDate, schedule}: ProductionValues,
   reportFault: ReportFault,
 ): void {
   if (closingDate && closingDate < openingDate) {
@@ -60,7 +61,7 @@ export function planProduction(
 ): PlannedProduction {
   const {row, stored} = matchedRow;
   const values = mergeRow(matchedRow);
-  checkDates(row, values, reportFault);
+  reportInvalidDates(row, values, reportFault);
   return toPlannedRecord(
     {rowNumber: row.rowNumber, stored, values},
     production => ({

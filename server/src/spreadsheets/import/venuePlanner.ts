@@ -1,11 +1,11 @@
 import {foldText} from '@bambalina/core/text/foldText';
 import {randomUUID} from 'node:crypto';
+import {loadAreaResolver} from '../../catalogue/editing/areas';
 import {venues} from '../../catalogue/tables';
 import type {Database} from '../../database/connection';
-import {loadAreaResolver} from '../../editor/areas';
 import {faultMessages, type ReportFault} from '../catalogueFile/faults';
 import type {CatalogueRow} from '../catalogueFile/rowSchema';
-import type {VenueRecord} from '../storedCatalogue';
+import type {VenueValues} from '../storedCatalogue';
 import {toPlannedRecords, type Draft} from './plan';
 
 const DETAIL_COLUMNS = ['area', 'address', 'lat', 'lng'] as const;
@@ -19,7 +19,7 @@ const NEW_VENUE_DEFAULTS = {
 
 type DetailColumn = (typeof DETAIL_COLUMNS)[number];
 
-interface VenueDraft extends Draft<VenueRecord> {
+interface VenueDraft extends Draft<VenueValues> {
   /** The number of the row that set each detail. */
   sourceRowNumbers: Partial<Record<DetailColumn, number>>;
 }
@@ -27,7 +27,7 @@ interface VenueDraft extends Draft<VenueRecord> {
 function getVenueKey({
   market,
   foldedName,
-}: Pick<VenueRecord, 'market' | 'foldedName'>): string {
+}: Pick<VenueValues, 'market' | 'foldedName'>): string {
   return `${market} ${foldedName}`;
 }
 
@@ -98,7 +98,7 @@ export async function createVenuePlanner(
   }
 
   /** Returns the venue of `row`, with the row's details applied. */
-  function planVenue(row: CatalogueRow): VenueRecord {
+  function planVenue(row: CatalogueRow): VenueValues {
     const {values, sourceRowNumbers} = getDraft(row);
     const details = {
       ...row,
@@ -127,7 +127,7 @@ export async function createVenuePlanner(
   function listPlannedVenues() {
     return toPlannedRecords(
       draftsByKey.values(),
-      ({name, area, address, lat, lng}: VenueRecord) => ({
+      ({name, area, address, lat, lng}: VenueValues) => ({
         venue: name,
         area,
         address,

@@ -3,17 +3,17 @@ import {foldText} from '@bambalina/core/text/foldText';
 import {randomUUID} from 'node:crypto';
 import type {Database} from '../../database/connection';
 import type {ProductionRow} from '../catalogueFile/rowSchema';
-import {loadWorks, type WorkRecord} from '../storedCatalogue';
+import {loadWorks, type WorkValues} from '../storedCatalogue';
 import {iterateInSlices} from '../table/iterateInSlices';
 import {getTitleKey, toPlannedRecords, type Draft} from './plan';
 
-interface WorkState extends Omit<Draft<WorkRecord>, 'rowNumber'> {
+interface WorkState extends Omit<Draft<WorkValues>, 'rowNumber'> {
   productionCount: number;
   /** Every genre that the file's rows give the work, in order. */
   fileGenres: Genre[];
 }
 
-type WorkIdentity = Pick<WorkRecord, 'title' | 'genres'>;
+type WorkIdentity = Pick<WorkValues, 'title' | 'genres'>;
 
 function getWorkKey({title, genres}: WorkIdentity): string {
   return `${genres[0] ?? ''}:${getTitleKey(title)}`;
@@ -33,7 +33,7 @@ function canCorrectWork(
 export async function createWorkPlanner(db: Database) {
   const worksById = new Map<string, WorkState>();
   const worksByKey = new Map<string, WorkState>();
-  const draftsById = new Map<string, Draft<WorkRecord>>();
+  const draftsById = new Map<string, Draft<WorkValues>>();
 
   for await (const {work, productionCount} of iterateInSlices(
     await loadWorks(db),

@@ -23,7 +23,7 @@ const WEEKDAY_NAMES = [
   'sunday sundays sun domingo domingos dom',
 ];
 
-function numberNames(nameLists: string[]): ReadonlyMap<string, number> {
+function indexNames(nameLists: string[]): ReadonlyMap<string, number> {
   return new Map(
     nameLists.flatMap((names, index) =>
       names.split(' ').map(name => [name, index + 1]),
@@ -32,7 +32,7 @@ function numberNames(nameLists: string[]): ReadonlyMap<string, number> {
 }
 
 /** By folded English or Spanish name. January is 1. */
-export const MONTHS_BY_NAME = numberNames(MONTH_NAMES);
+export const MONTHS_BY_NAME = indexNames(MONTH_NAMES);
 
 /** By folded English or Spanish name. Monday is 1. */
-export const WEEKDAYS_BY_NAME = numberNames(WEEKDAY_NAMES);
+export const WEEKDAYS_BY_NAME = indexNames(WEEKDAY_NAMES);

@@ -1,4 +1,4 @@
-import type {RunDates} from '../catalogue/status';
+import type {RunDates} from './status';
 
 /** Both dates are inclusive, and a null `lastDate` is open-ended. */
 export function overlapsRun(

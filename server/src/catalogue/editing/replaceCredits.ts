@@ -1,16 +1,17 @@
+import type {Credit} from '@bambalina/core/catalogue/production';
 import {foldText} from '@bambalina/core/text/foldText';
 import {inArray} from 'drizzle-orm';
-import {credits} from '../catalogue/tables';
-import {buildBulkInsert} from '../database/bulkInsert';
-import type {Database} from '../database/connection';
-import {splitIntoBatches} from '../database/rows';
+import {buildBulkInsert} from '../../database/bulkInsert';
+import type {Database} from '../../database/connection';
+import {splitIntoBatches} from '../../database/rows';
+import {credits} from '../tables';
 
 /** Keeps a statement far below PostgreSQL's limit of 65,535 parameters. */
 const BATCH_SIZE = 500;
 
 interface ProductionCredits {
   productionId: string;
-  credits: {role: string; name: string}[];
+  credits: Credit[];
 }
 
 export async function replaceCredits(

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {withMessage} from '../validation/issueMessage';
+import {withMessage} from './issueMessage';
 
 // A form holds each field as text, empty while unset. These adapt the API's schemas to that.
 

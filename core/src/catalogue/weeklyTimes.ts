@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {weekdaySchema, type ScheduleSlot} from '../catalogue/scheduleSlot';
 import {withMessage} from '../validation/issueMessage';
 import {localTimeSchema} from '../validation/scalars';
+import {normalizeSlots, weekdaySchema, type ScheduleSlot} from './scheduleSlot';
 
 /** One curtain time with its weekdays: an eight-show week is usually two of these. */
 export const weeklyTimeSchema = z.object({
@@ -16,20 +16,6 @@ export const weeklyTimeSchema = z.object({
 });
 
 export type WeeklyTime = z.output<typeof weeklyTimeSchema>;
-
-function compareSlots(first: ScheduleSlot, second: ScheduleSlot): number {
-  return (
-    first.weekday - second.weekday || first.time.localeCompare(second.time)
-  );
-}
-
-/** Returns the distinct slots, by weekday and time. */
-export function normalizeSlots(slots: ScheduleSlot[]): ScheduleSlot[] {
-  const slotsByKey = new Map(
-    slots.map(slot => [`${slot.weekday} ${slot.time}`, slot]),
-  );
-  return [...slotsByKey.values()].sort(compareSlots);
-}
 
 /** The time with the most weekdays comes first. */
 export function groupSlotsByTime(slots: ScheduleSlot[]): WeeklyTime[] {

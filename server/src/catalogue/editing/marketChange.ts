@@ -2,12 +2,12 @@ import {MARKET_TIMEZONES, type Market} from '@bambalina/core/catalogue/markets';
 import {getProductionStatus} from '@bambalina/core/catalogue/status';
 import {getLocalDate, getLocalTime} from '@bambalina/core/time/startTime';
 import {eq} from 'drizzle-orm';
-import {getMarketDates} from '../catalogue/marketDates';
-import {syncPerformances} from '../catalogue/syncPerformances';
-import {performances, productions} from '../catalogue/tables';
-import type {Database} from '../database/connection';
-import {splitIntoBatches} from '../database/rows';
-import {formatZonedTime, resolveLocalTime} from '../time/zonedTime';
+import type {Database} from '../../database/connection';
+import {splitIntoBatches} from '../../database/rows';
+import {formatZonedTime, resolveLocalTime} from '../../time/zonedTime';
+import {getMarketDates} from '../marketDates';
+import {syncPerformances} from '../syncPerformances';
+import {performances, productions} from '../tables';
 
 const INSERT_BATCH_SIZE = 1000;
 

@@ -1,9 +1,9 @@
 import {and, eq, gte, inArray} from 'drizzle-orm';
-import {syncPerformances} from '../catalogue/syncPerformances';
-import {performances} from '../catalogue/tables';
-import type {Database} from '../database/connection';
-import {getZonedDate} from '../time/zonedTime';
-import type {LockedProduction} from './lockProduction';
+import type {Database} from '../../database/connection';
+import type {LockedProduction} from '../../editor/lockProduction';
+import {getZonedDate} from '../../time/zonedTime';
+import {syncPerformances} from '../syncPerformances';
+import {performances} from '../tables';
 
 async function listFuturePerformances(
   tx: Database,

@@ -1,8 +1,8 @@
 import {MARKET_TIMEZONES} from '@bambalina/core/catalogue/markets';
 import {sql} from 'drizzle-orm';
-import {syncPerformances} from '../catalogue/syncPerformances';
-import {performances, productions, venues} from '../catalogue/tables';
-import type {Database} from '../database/connection';
+import type {Database} from '../../database/connection';
+import {syncPerformances} from '../syncPerformances';
+import {performances, productions, venues} from '../tables';
 
 const timezone = sql`${JSON.stringify(MARKET_TIMEZONES)}::jsonb ->> ${venues.market}::text`;
 const localDate = sql`(${performances.startsAt} at time zone (${timezone}))::date`;

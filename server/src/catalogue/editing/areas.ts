@@ -1,8 +1,8 @@
 import type {Market} from '@bambalina/core/catalogue/markets';
 import {foldText} from '@bambalina/core/text/foldText';
 import {ne} from 'drizzle-orm';
-import {venues} from '../catalogue/tables';
-import type {Database} from '../database/connection';
+import type {Database} from '../../database/connection';
+import {venues} from '../tables';
 
 /** Returns the market's spelling of `area`. A new area sets the spelling for later calls. */
 type AreaResolver = (market: Market, area: string) => string;
