@@ -34,7 +34,7 @@ function renderPreview(posterUrl: string | null = null) {
     cardCapture: {capturePng: jest.fn().mockResolvedValue('file:///card.png')},
     sharing: {shareStory: jest.fn()},
     photoLibrary: {saveImage: jest.fn().mockResolvedValue('permissionDenied')},
-    links: {openAppSettings: jest.fn()},
+    links: {openAppSettings: jest.fn(async () => {})},
     RemoteImage: () => null,
   };
   const toast = createToastStore();
