@@ -19,6 +19,7 @@ import {
   text,
   unique,
   uuid,
+  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import {
   counterColumn,
@@ -34,6 +35,13 @@ export const productionStatus = pgEnum(
   'production_status',
   PRODUCTION_STATUSES,
 );
+
+/** With `fastupdate`, every search after an import scans a long pending list until a vacuum. */
+function createSearchIndex(name: string, foldedColumn: ExtraConfigColumn) {
+  return index(name)
+    .using('gin', foldedColumn.op('gin_trgm_ops'))
+    .with({fastupdate: 'off'});
+}
 
 // Each folded* column stores `foldText` of the column above it.
 
@@ -52,7 +60,7 @@ export const venues = pgTable(
   },
   table => [
     unique('venues_market_name_unique').on(table.market, table.foldedName),
-    index('venues_search').using('gin', table.foldedName.op('gin_trgm_ops')),
+    createSearchIndex('venues_search', table.foldedName),
   ],
 );
 
@@ -65,9 +73,7 @@ export const works = pgTable(
     genres: genre().array().notNull(),
     revision: revisionColumn(),
   },
-  table => [
-    index('works_search').using('gin', table.foldedTitle.op('gin_trgm_ops')),
-  ],
+  table => [createSearchIndex('works_search', table.foldedTitle)],
 );
 
 export const productions = pgTable(
@@ -109,10 +115,7 @@ export const productions = pgTable(
     index('productions_by_venue').on(table.venueId),
     index('productions_by_closing_date').on(table.closingDate),
     index('productions_by_poster').on(table.posterImageId),
-    index('productions_search').using(
-      'gin',
-      table.foldedTitle.op('gin_trgm_ops'),
-    ),
+    createSearchIndex('productions_search', table.foldedTitle),
   ],
 );
 
@@ -132,7 +135,7 @@ export const credits = pgTable(
   },
   table => [
     primaryKey({columns: [table.productionId, table.position]}),
-    index('credits_search').using('gin', table.foldedName.op('gin_trgm_ops')),
+    createSearchIndex('credits_search', table.foldedName),
   ],
 );
 
