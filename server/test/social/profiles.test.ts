@@ -83,7 +83,7 @@ describe('people search', () => {
     return people.map(({handle}) => handle);
   }
 
-  test.each(['INES', 'in dua', '@fila_3', 'fil'])(
+  test.each(['INES', 'in dua', '@fila_3', 'fil', 'd'])(
     'finds Inés Duarte (@fila_3) by "%s"',
     async q => {
       expect(await searchHandles(q)).toEqual(['fila_3']);
