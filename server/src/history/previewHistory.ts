@@ -9,6 +9,7 @@ import {
 import {toCard} from '../catalogue/card';
 import {getMarketDates} from '../catalogue/marketDates';
 import type {ServerContext} from '../context';
+import {truncateCellText} from '../spreadsheets/table/cellText';
 import {iterateInSlices} from '../spreadsheets/table/iterateInSlices';
 import type {HistoryFile} from './file/readHistoryFile';
 import type {RowMatch} from './matchRow';
@@ -20,9 +21,7 @@ const MAX_EXCERPT_LENGTH = 80;
 const EXAMPLE_SEARCH_ROW_COUNT = 100;
 
 function truncateCell(text = ''): string {
-  return text.length > MAX_EXCERPT_LENGTH
-    ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…`
-    : text;
+  return truncateCellText(text, MAX_EXCERPT_LENGTH);
 }
 
 function describeColumns({table}: HistoryFile): HistoryPreview['columns'] {

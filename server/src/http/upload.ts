@@ -10,7 +10,7 @@ import {createInputError} from './validation';
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const MAX_OPTIONS_BYTES = 1024 * 1024;
 
-const uploadErrors = {
+export const uploadErrors = {
   fileTooLarge: defineError(413, 'file_too_large', UPLOAD_TOO_LARGE_MESSAGE),
   fileMissing: defineError(400, 'file_missing', {
     en: 'Attach one file, in the field “file”.',

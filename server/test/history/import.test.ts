@@ -195,3 +195,17 @@ describe('an offline write that syncs after an import at 19:00', () => {
     expect(await readDiary(user)).toEqual([]);
   });
 });
+
+test('a workbook’s error cell is not published as a review', async () => {
+  await importHistory(
+    user,
+    buildXlsx({
+      Shows: [
+        ['Show', 'Date', 'Review'],
+        ['The Seagull', '', {error: '#REF!'}],
+        ['Medea', '2019-04-01', 'Fierce'],
+      ],
+    }),
+  );
+  expect(await readDiary(user)).toMatchObject([{reviewText: 'Fierce'}]);
+});

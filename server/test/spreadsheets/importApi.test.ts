@@ -62,6 +62,23 @@ test('a workbook is recognized by its content, whatever its name', async () => {
   expect(await listOpeningDates()).toEqual([{date: '2027-03-04'}]);
 });
 
+test('each error cell of a workbook is a fault with its row and column', async () => {
+  const workbook = buildXlsx({
+    Season: [
+      [...HEADER.split(','), 'closing_date', 'synopsis'],
+      ['BUE', 'Colón', 'Aida', '2027-03-04', {error: '#N/A'}],
+      ['BUE', 'Colón', 'Tosca', '2027-03-04', '', {error: '#REF!'}],
+    ],
+  });
+
+  const {body} = await uploadFile(workbook, {query: '?dryRun=true'});
+
+  expect(body.faults).toEqual([
+    {row: 2, column: 'closing_date', message: 'A formula failed in this cell.'},
+    {row: 3, column: 'synopsis', message: 'A formula failed in this cell.'},
+  ]);
+});
+
 test('a bad row is refused in the language of the request', async () => {
   const {status, body} = await uploadFile(
     'Mercado;Teatro;Título;Estreno\nBUE;Colón;Aida;31/02/2027',

@@ -90,6 +90,14 @@ describe('.xlsx', () => {
     expect(rows).toEqual([{rowNumber: 4, cells: ['1984', '2008-06-04']}]);
   });
 
+  test('a title that the program stored as a time keeps its text', async () => {
+    const workbook = buildXlsx({
+      Shows: [['title'], [new Date('1899-12-30T02:22Z')]],
+    });
+
+    expect(await readCells(workbook)).toEqual([['2:22']]);
+  });
+
   test('a sheet of notes before the table is passed over', async () => {
     const workbook = buildXlsx({Notes: [['Read me'], ['first']], Shows: sheet});
 

@@ -12,6 +12,9 @@ function buildCell(value, reference) {
   if (typeof value === 'number') {
     return `<c r="${reference}"><v>${value}</v></c>`;
   }
+  if (value.error) {
+    return `<c r="${reference}" t="e"><f>NA()</f><v>${value.error}</v></c>`;
+  }
   const text = value.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
   return `<c r="${reference}" t="inlineStr"><is><t>${text}</t></is></c>`;
 }
@@ -29,7 +32,7 @@ function buildSheet(rows) {
   return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
 }
 
-/** Builds a minimal workbook. A cell is a string, a number or a Date. */
+/** Builds a minimal workbook. A cell is a string, a number, a Date or `{error}`. */
 export function buildXlsx(rowsBySheetName) {
   const sheets = Object.entries(rowsBySheetName).map(([name, rows], index) => ({
     path: `xl/sheet${index}.xml`,

@@ -5,6 +5,7 @@ import {
 } from '@bambalina/core/history/options';
 import type {RowStatus} from '@bambalina/core/history/preview';
 import {foldText} from '@bambalina/core/text/foldText';
+import {isFormulaError} from '../../spreadsheets/table/cellText';
 import type {TableRow} from '../../spreadsheets/table/tableRow';
 import {isFullDate, parsePeriodCell} from './periodCell';
 import {getCell, type HistoryFile} from './readHistoryFile';
@@ -35,6 +36,7 @@ function hasValue(text: string): boolean {
 
 function hasValidTexts({review, note}: HistoryRow['cells']): boolean {
   return (
+    ![review, note].some(isFormulaError) &&
     (!review || reviewTextSchema.safeParse(review).success) &&
     (!note || visitNoteSchema.safeParse(note).success)
   );

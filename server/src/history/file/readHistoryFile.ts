@@ -5,6 +5,7 @@ import type {
   ScoreScale,
 } from '@bambalina/core/history/options';
 import type {AmbiguousDate} from '@bambalina/core/spreadsheets/dateOrder';
+import {getYear} from '@bambalina/core/time/localDate';
 import {diaryErrors} from '../../diary/errors';
 import type {DateFormat} from '../../spreadsheets/table/dateCell';
 import {detectDateOrder} from '../../spreadsheets/table/detectDateOrder';
@@ -55,7 +56,7 @@ export async function readHistoryFile(
     throw diaryErrors.invalidTimezone();
   }
   const today = getZonedDate(now, options.timezone);
-  const latestYear = Number(today.slice(0, 4));
+  const latestYear = Number(getYear(today));
 
   const rawTable = await readTable(bytes, COLUMN_HEADERS);
   const detectedMapping = detectMapping(rawTable);

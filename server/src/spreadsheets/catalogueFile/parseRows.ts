@@ -1,7 +1,7 @@
 import type {Language, LocalizedText} from '@bambalina/core/text/language';
 import {getIssueMessage} from '@bambalina/core/validation/issueMessage';
 import type {z} from 'zod';
-import {isFormulaError} from '../table/cellText';
+import {isFormulaError, truncateCellText} from '../table/cellText';
 import type {DateFormat} from '../table/dateCell';
 import {iterateInSlices} from '../table/iterateInSlices';
 import type {Table} from '../table/readTable';
@@ -82,10 +82,7 @@ function findFormulaErrors(cells: Cells): CellFault[] {
 function toCellFault(issue: z.core.$ZodIssue, cells: Cells): CellFault {
   const column = issue.path[0] as ColumnKey;
   const text = (cells[column] ?? '').replace(/\p{Control}/gu, ' ');
-  const excerpt =
-    text.length > MAX_EXCERPT_LENGTH
-      ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…`
-      : text;
+  const excerpt = truncateCellText(text, MAX_EXCERPT_LENGTH);
   const describeIssue = (language: Language) =>
     `“${excerpt}”: ${getIssueMessage(issue, language) ?? faultMessages.tooManyItems[language]}`;
   const message: LocalizedText = {

@@ -3,9 +3,9 @@
 export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@\t\r])/;
 const FORMULA_ERROR_PATTERN =
-  /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|NUM|DIV\/0)[!?])$/;
+  /^(#N\/[AD]|Err:5\d\d|#[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|NUM|DIV\/0|NULL|NULO|SPILL|DESBORDAMIENTO|CALC|ERROR)[!?])$/;
 
-/** True for the text that a failed formula leaves in a CSV file, such as #REF!. */
+/** True for the text that a failed formula leaves in its cell, such as #REF!. */
 export function isFormulaError(text: string): boolean {
   return FORMULA_ERROR_PATTERN.test(text);
 }
@@ -24,4 +24,11 @@ export function normalizeCellText(text: string): string {
     .replace(/[\u00a0\u202f]/g, ' ')
     .normalize('NFC')
     .trim();
+}
+
+/** Shortens a cell for a message or a preview, without splitting a code point. */
+export function truncateCellText(text: string, maxLength: number): string {
+  return text.length > maxLength
+    ? `${text.slice(0, maxLength).replace(/\p{Surrogate}$/u, '')}…`
+    : text;
 }

@@ -1,8 +1,6 @@
-import {UPLOAD_TOO_LARGE_MESSAGE} from '@bambalina/core/api/upload';
 import {defineError, HttpError} from '../../http/errors';
 
 export const tableErrors = {
-  fileTooLarge: defineError(413, 'file_too_large', UPLOAD_TOO_LARGE_MESSAGE),
   tooManyRows: defineError(413, 'too_many_rows', {
     en: 'The file has more than 50,000 rows. Split it into smaller files.',
     es: 'El archivo tiene más de 50.000 filas. Dividilo en archivos más chicos.',

@@ -1,4 +1,5 @@
 import {MAX_UPLOAD_BYTES} from '@bambalina/core/api/upload';
+import {uploadErrors} from '../../http/upload';
 import {tableErrors} from './errors';
 import {
   createHeaderMatcher,
@@ -35,7 +36,7 @@ export async function readTable<Key extends string>(
   columnHeaders: ColumnHeaders<Key>,
 ): Promise<Table<Key>> {
   if (bytes.length > MAX_UPLOAD_BYTES) {
-    throw tableErrors.fileTooLarge();
+    throw uploadErrors.fileTooLarge();
   }
   const matchHeader = createHeaderMatcher(columnHeaders);
   const readRows = isZipArchive(bytes) ? readXlsx : readCsv;

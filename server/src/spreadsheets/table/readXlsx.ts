@@ -1,3 +1,5 @@
+import {MINUTE_MS} from '@bambalina/core/time/durations';
+import {getLocalDate, getLocalTime} from '@bambalina/core/time/startTime';
 import {unzipSync} from 'fflate';
 import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
@@ -14,6 +16,7 @@ import {toTableRow, type TableRow} from './tableRow';
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const MAX_INFLATED_BYTES = 100 * 1024 * 1024;
 const WORKER_HEAP_MB = 384;
+const FIRST_WORKBOOK_YEAR = 1900;
 
 type CellValue = string | number | boolean | Date | null;
 
@@ -61,8 +64,15 @@ async function parseSheets(bytes: Uint8Array): Promise<Sheet[]> {
 }
 
 function formatValue(value: CellValue): string {
-  const isValidDate = value instanceof Date && !Number.isNaN(value.getTime());
-  return isValidDate ? value.toISOString().slice(0, 10) : String(value ?? '');
+  if (!(value instanceof Date) || Number.isNaN(value.getTime())) {
+    return String(value ?? '');
+  }
+  // A spreadsheet program stores a typed "2:22" as a time on its day zero, in 1899.
+  if (value.getUTCFullYear() < FIRST_WORKBOOK_YEAR) {
+    const time = new Date(Math.round(value.getTime() / MINUTE_MS) * MINUTE_MS);
+    return getLocalTime(time.toISOString()).replace(/^0/, '');
+  }
+  return getLocalDate(value.toISOString());
 }
 
 /** Selects the sheet that names the most known columns, passing over notes and covers. */
