@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {LANGUAGES} from '../text/language';
 import {withMessage} from '../validation/issueMessage';
-import {createTextSchema} from '../validation/text';
+import {createSingleLineSchema} from '../validation/text';
 
 export const EMAIL_CODE_LENGTH = 6;
 
@@ -44,7 +44,7 @@ export const handleSchema = z
   );
 
 export const profileFieldsSchema = z.object({
-  displayName: createTextSchema(50),
+  displayName: createSingleLineSchema(50),
   handle: handleSchema,
 });
 

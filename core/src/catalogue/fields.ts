@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {withMessage} from '../validation/issueMessage';
-import {createTextSchema} from '../validation/text';
+import {createSingleLineSchema, createTextSchema} from '../validation/text';
 import {isValidTicketUrl} from './ticketUrl';
 
 // The editor's forms, the API and the spreadsheet importer share these rules.
@@ -8,22 +8,20 @@ import {isValidTicketUrl} from './ticketUrl';
 const MAX_RUNTIME_MIN = 1440;
 
 function createRangeSchema(min: number, max: number) {
-  return z
-    .number()
-    .refine(
-      value => value >= min && value <= max,
-      withMessage({
-        en: `Enter a number from ${min} to ${max}.`,
-        es: `Ingresá un número entre ${min} y ${max}.`,
-      }),
-    );
+  return z.number().refine(
+    value => value >= min && value <= max,
+    withMessage({
+      en: `Enter a number from ${min} to ${max}.`,
+      es: `Ingresá un número entre ${min} y ${max}.`,
+    }),
+  );
 }
 
-export const titleSchema = createTextSchema(200);
-export const versionLabelSchema = createTextSchema(80);
+export const titleSchema = createSingleLineSchema(200);
+export const versionLabelSchema = createSingleLineSchema(80);
 export const synopsisSchema = createTextSchema(5000);
-export const venueNameSchema = createTextSchema(200);
-export const areaSchema = createTextSchema(80);
+export const venueNameSchema = createSingleLineSchema(200);
+export const areaSchema = createSingleLineSchema(80);
 export const addressSchema = createTextSchema(300);
 export const latitudeSchema = createRangeSchema(-90, 90);
 export const longitudeSchema = createRangeSchema(-180, 180);

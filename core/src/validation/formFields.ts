@@ -1,12 +1,13 @@
 import {z} from 'zod';
 import {withMessage} from './issueMessage';
+import {isBlankText} from './text';
 
 // A form holds each field as text, empty while unset. These adapt the API's schemas to that.
 
 export function createOptionalTextSchema(schema: z.ZodType<string, string>) {
   return z
     .string()
-    .transform(text => (text.trim() === '' ? null : text))
+    .transform(text => (isBlankText(text) ? null : text))
     .pipe(schema.nullable());
 }
 
@@ -15,7 +16,7 @@ export function createOptionalNumberSchema(schema: z.ZodType<number, number>) {
   return z
     .string()
     .transform(text =>
-      text.trim() === '' ? null : Number(text.replace(',', '.')),
+      isBlankText(text) ? null : Number(text.replace(',', '.')),
     )
     .pipe(schema.nullable());
 }

@@ -25,7 +25,7 @@ export const localTimeSchema = z.string().refine(
   }),
 );
 
-export const instantSchema = z.iso.datetime({offset: true}).refine(
+export const instantSchema = z.iso.datetime({offset: true, abort: true}).refine(
   text => Date.parse(text) >= 0 && text < '9999',
   withMessage({
     en: 'Enter a time between the years 1970 and 9998.',

@@ -15,6 +15,11 @@ function isStorable(text: string): boolean {
   return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
 }
 
+/** Zero-width and control characters survive trimming, but show nothing. */
+export function isBlankText(text: string): boolean {
+  return /^[\s\p{Cc}\p{Cf}]*$/u.test(text);
+}
+
 /** Normalized, trimmed text of 0 to `maxLength` code points. */
 export function createBlankableTextSchema(maxLength: number) {
   return z
@@ -41,8 +46,15 @@ export function createBlankableTextSchema(maxLength: number) {
 /** Normalized, trimmed text of 1 to `maxLength` code points. */
 export function createTextSchema(maxLength: number) {
   return createBlankableTextSchema(maxLength).refine(
-    text => text !== '',
+    text => !isBlankText(text),
     withMessage({en: 'This can’t be blank.', es: 'No puede quedar en blanco.'}),
+  );
+}
+
+/** As `createTextSchema`, with a space in place of each line break or tab. */
+export function createSingleLineSchema(maxLength: number) {
+  return createTextSchema(maxLength).overwrite(text =>
+    text.replace(/ *[\t\n\r]\s*/g, ' '),
   );
 }
 
