@@ -6,10 +6,12 @@ import type {WriteTime} from '@bambalina/core/diary/routes';
 import {and, eq, sql} from 'drizzle-orm';
 import type {SessionUser} from '../accounts/sessions';
 import {lockUsers} from '../accounts/users';
+import {catalogueErrors} from '../catalogue/errors';
 import {getMarketDates} from '../catalogue/marketDates';
 import {getProductionDetail} from '../catalogue/productionDetail';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
+import {mapConstraintErrors} from '../database/errors';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {runTransaction} from '../database/transaction';
 import {commonErrors} from '../http/errors';
@@ -27,6 +29,16 @@ const ownEntryQuery = definePreparedQuery(db =>
     .where(matchesRecordKey(logEntries))
     .prepare('find_own_entry'),
 );
+
+// An editor can delete the production between the load and the store.
+const rethrowDeletedProduction = mapConstraintErrors({
+  diary_clocks_production_id_productions_id_fk:
+    catalogueErrors.productionNotFound,
+  log_entries_production_id_productions_id_fk:
+    catalogueErrors.productionNotFound,
+  watchlist_items_production_id_productions_id_fk:
+    catalogueErrors.productionNotFound,
+});
 
 /** The one path of every entry, visit and watchlist write. */
 export async function writeDiary(
@@ -63,7 +75,7 @@ export async function writeDiary(
       previous,
       next,
       changedAt: new Date(changedAt),
-    });
+    }).catch(rethrowDeletedProduction);
     return next.state;
   });
 

@@ -1,4 +1,5 @@
 import {beforeEach, describe, expect, test} from 'vitest';
+import {commitDuring} from '../support/concurrentCommit';
 import {setUpTestServer} from '../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -87,6 +88,18 @@ describe('deletion', () => {
         status: 409,
         body: {code: 'production_in_use'},
       });
+    },
+  );
+
+  test.each(['log', 'watchlist'])(
+    'a %s write that a deletion overtakes gets 404',
+    async list => {
+      const response = await commitDuring(
+        server,
+        'delete from productions',
+        () => editor.put(`/${list}/${production.id}`),
+      );
+      expect(response.status).toBe(404);
     },
   );
 });

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {commitDuring} from '../support/concurrentCommit';
 import {setUpTestServer} from '../support/setUpTestServer';
 import {importLines} from './importLines';
 
@@ -201,27 +202,17 @@ test('concurrent imports of one file make no duplicates', async () => {
 
 test('an import does not overwrite an edit made while it runs', async () => {
   await importLines(server, HEADER, 'WE,Lyric,Hamlet,2027-01-02');
-  const editorClient = await server.context.db.$client.connect();
-  await editorClient.query(
-    'begin; update productions set revision = revision + 1',
+
+  const error = await commitDuring(
+    server,
+    'update productions set revision = revision + 1',
+    () =>
+      importLines(
+        server,
+        `${HEADER},runtime`,
+        'WE,Lyric,Hamlet,2027-01-02,90',
+      ).catch(reason => reason),
   );
 
-  const outcome = importLines(
-    server,
-    `${HEADER},runtime`,
-    'WE,Lyric,Hamlet,2027-01-02,90',
-  ).catch(error => error);
-  await expect
-    .poll(
-      () =>
-        server.query(
-          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-        ),
-      {timeout: 30_000},
-    )
-    .toHaveLength(1);
-  await editorClient.query('commit');
-  editorClient.release();
-
-  expect(await outcome).toMatchObject({status: 409, code: 'catalogue_changed'});
+  expect(error).toMatchObject({status: 409, code: 'catalogue_changed'});
 });
