@@ -54,8 +54,8 @@ export const commonErrors = {
     es: 'La solicitud supera los 64 KB.',
   }),
   unsupportedMediaType: defineError(415, 'unsupported_media_type', {
-    en: 'This content type isn’t supported here.',
-    es: 'Ese tipo de contenido no se admite acá.',
+    en: 'Send JSON, or for an upload multipart/form-data with the field “file”.',
+    es: 'Enviá JSON o, para subir un archivo, multipart/form-data con el campo “file”.',
   }),
   rateLimited: defineError(429, 'rate_limited', {
     en: 'Too many attempts. Try again later.',
