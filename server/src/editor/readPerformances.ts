@@ -5,7 +5,7 @@ import type {PerformanceRecord} from '@bambalina/core/editor/records';
 import {idSchema, instantSchema} from '@bambalina/core/validation/scalars';
 import {and, eq, getTableColumns, gte, sql} from 'drizzle-orm';
 import {z} from 'zod';
-import {isPerformanceInRun} from '../catalogue/editing/applyRunDates';
+import {isPerformanceInRun} from '../catalogue/editing/runDates';
 import {performances, productions, venues} from '../catalogue/tables';
 import type {Database} from '../database/connection';
 import {buildPage, decodeCursor} from '../http/cursor';

@@ -6,8 +6,9 @@ import {
 import type {PerformanceRecord} from '@bambalina/core/editor/records';
 import {getLocalDate, getLocalTime} from '@bambalina/core/time/startTime';
 import {and, eq} from 'drizzle-orm';
+import {expandSchedule} from '../catalogue/expandSchedule';
 import {syncPerformances} from '../catalogue/syncPerformances';
-import {performances} from '../catalogue/tables';
+import {performances, schedules} from '../catalogue/tables';
 import type {ServerContext} from '../context';
 import type {Database, PooledDatabase} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';
@@ -39,6 +40,22 @@ function resolveStart(startsAt: string, production: LockedProduction): Date {
   return new Date(instant);
 }
 
+/** True when a weekly repeat would generate the row's start again once the row is gone. */
+async function isStartScheduled(
+  tx: Database,
+  production: LockedProduction,
+  row: PerformanceRow,
+): Promise<boolean> {
+  const instant = row.startsAt.getTime();
+  const scheduleRows = await tx
+    .select()
+    .from(schedules)
+    .where(eq(schedules.productionId, production.id));
+  return scheduleRows.some(schedule =>
+    expandSchedule({...production, ...schedule}, instant).includes(instant),
+  );
+}
+
 async function lockPerformance(tx: Database, performanceId: string) {
   const {productionId} = await getPerformance(tx, performanceId);
   const production = await lockProduction(tx, productionId);
@@ -61,9 +78,10 @@ async function updateRow(tx: Database, row: PerformanceRow): Promise<void> {
     );
 }
 
-/** The row replaces a cancelled one at `startsAt`. Its repeat keeps the old start cancelled. */
+/** The row replaces a cancelled one at `startsAt`. A scheduled old start stays cancelled. */
 async function moveRow(
   tx: Database,
+  production: LockedProduction,
   row: PerformanceRow,
   startsAt: Date,
 ): Promise<PerformanceRow> {
@@ -79,7 +97,7 @@ async function moveRow(
     );
   const movedRow = {...row, startsAt, repeating: false};
   await updateRow(tx, movedRow);
-  if (row.repeating) {
+  if (await isStartScheduled(tx, production, row)) {
     await tx.insert(performances).values({...oldColumns, cancelled: true});
   }
   return movedRow;
@@ -120,7 +138,7 @@ export function updatePerformance(
     );
     const isMoved = startsAt.getTime() !== row.startsAt.getTime();
     const editedRow = {
-      ...(isMoved ? await moveRow(tx, row, startsAt) : row),
+      ...(isMoved ? await moveRow(tx, production, row, startsAt) : row),
       cancelled: edit.cancelled ?? row.cancelled,
     };
     await updateRow(tx, editedRow);
@@ -140,8 +158,8 @@ export function deletePerformance(
   performanceId: string,
 ): Promise<void> {
   return runTransaction(db, async tx => {
-    const {row} = await lockPerformance(tx, performanceId);
-    if (row.repeating) {
+    const {production, row} = await lockPerformance(tx, performanceId);
+    if (await isStartScheduled(tx, production, row)) {
       await updateRow(tx, {...row, cancelled: true});
     } else {
       await tx.delete(performances).where(eq(performances.id, row.id));

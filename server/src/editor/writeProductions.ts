@@ -10,9 +10,9 @@ import {IMAGE_PATH_PREFIX} from '@bambalina/core/images/imageUrl';
 import {foldText} from '@bambalina/core/text/foldText';
 import {getYear} from '@bambalina/core/time/localDate';
 import {eq} from 'drizzle-orm';
-import {applyRunDates} from '../catalogue/editing/applyRunDates';
 import {rezonePerformances} from '../catalogue/editing/marketChange';
 import {replaceCredits} from '../catalogue/editing/replaceCredits';
+import {applyRunDates, moveScheduleStarts} from '../catalogue/editing/runDates';
 import {getMarketDates} from '../catalogue/marketDates';
 import {productions, works} from '../catalogue/tables';
 import type {ServerContext} from '../context';
@@ -110,6 +110,10 @@ export function updateProduction(
       if (newMarket !== oldMarket) {
         await rezonePerformances(tx, productionId, {oldMarket, newMarket});
       }
+      await moveScheduleStarts(tx, productionId, {
+        oldDate: production.openingDate,
+        newDate: fields.openingDate,
+      });
       await applyRunDates(tx, [productionId], now);
       return getProduction(tx, productionId, now);
     });

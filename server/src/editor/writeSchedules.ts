@@ -65,7 +65,7 @@ export function createSchedule(
     const row = {startsOn: production.openingDate, ...fields};
     assertValidDates(row, production);
     const schedule = await insertRow(tx, row);
-    await syncPerformances(tx, [production.id], clock.now());
+    await syncKeepingCancelledDates(tx, [production.id], clock.now());
     return schedule;
   });
 }
@@ -92,7 +92,7 @@ export function updateSchedule(
       const storedRow = await (isSplit
         ? insertRow(tx, editedRow)
         : updateRow(tx, id, editedRow));
-      await syncKeepingCancelledDates(tx, production, clock.now());
+      await syncKeepingCancelledDates(tx, [production.id], clock.now());
       return storedRow;
     });
   });

@@ -1,8 +1,8 @@
 import type {WorkEdit, WorkFields} from '@bambalina/core/editor/fields';
 import type {WorkRecord} from '@bambalina/core/editor/records';
 import {foldText} from '@bambalina/core/text/foldText';
-import {eq} from 'drizzle-orm';
-import {works} from '../catalogue/tables';
+import {and, eq, sql} from 'drizzle-orm';
+import {productions, works} from '../catalogue/tables';
 import type {Database, PooledDatabase} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';
 import {getOnlyRow} from '../database/rows';
@@ -20,6 +20,24 @@ export async function createWork(
     .values({title, foldedTitle: foldText(title), genres})
     .returning();
   return {...getOnlyRow(rows), productionCount: 0};
+}
+
+/** A production with a title of its own, such as a translation, keeps it. */
+async function renameProductions(
+  tx: Database,
+  work: {id: string; title: string},
+  title: string,
+): Promise<void> {
+  await tx
+    .update(productions)
+    .set({
+      title,
+      foldedTitle: foldText(title),
+      revision: sql`${productions.revision} + 1`,
+    })
+    .where(
+      and(eq(productions.workId, work.id), eq(productions.title, work.title)),
+    );
 }
 
 export function updateWork(
@@ -40,6 +58,9 @@ export function updateWork(
         revision: getNextRevision(work, edit.revision),
       })
       .where(isWork);
+    if (edit.title && edit.title !== work.title) {
+      await renameProductions(tx, work, edit.title);
+    }
     return getWork(tx, workId);
   });
 }

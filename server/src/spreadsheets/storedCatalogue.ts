@@ -7,7 +7,7 @@ import type {SchedulePeriod} from './catalogueFile/scheduleCell';
 
 const periodJson = selectJsonObject({
   slots: schedules.slots,
-  startsOn: schedules.startsOn,
+  startsOn: sql`nullif(${schedules.startsOn}, ${productions.openingDate})`,
   endsOn: schedules.endsOn,
 });
 

@@ -122,6 +122,27 @@ describe('a weekly repeat', () => {
   });
 });
 
+describe('a single performance at a time that a repeat also has', () => {
+  let path;
+
+  beforeEach(async () => {
+    const {body} = await postPerformance('2027-03-27T19:30');
+    path = `/editor/performances/${body.id}`;
+    await postSchedule();
+  });
+
+  test('stays deleted after the hourly job', async () => {
+    await editor.delete(path);
+    await refreshCatalogue(server.context);
+    expect(await listActiveStarts()).toEqual(['04-03T18:30Z']);
+  });
+
+  test('leaves nothing at its old time when it is moved', async () => {
+    await editor.patch(path, {startsAt: '2027-03-26T19:30'});
+    expect(await listActiveStarts()).toEqual(['03-26T19:30Z', '04-03T18:30Z']);
+  });
+});
+
 describe('a cancelled night', () => {
   let schedulePath, performancePath;
   const laterSlots = [{weekday: 6, time: '20:00'}];
@@ -139,6 +160,12 @@ describe('a cancelled night', () => {
 
   test('stays cancelled when the curtain time changes', async () => {
     await editor.patch(schedulePath, {slots: laterSlots});
+    expect(await listActiveStarts()).toEqual(['04-03T19:00Z']);
+  });
+
+  test('stays cancelled when a new repeat replaces its own', async () => {
+    await editor.delete(schedulePath);
+    await postSchedule({slots: laterSlots});
     expect(await listActiveStarts()).toEqual(['04-03T19:00Z']);
   });
 

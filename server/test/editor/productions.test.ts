@@ -89,6 +89,18 @@ describe('editing a production', () => {
     expect(await listPerformanceDates()).toEqual(['2027-01-09', '2027-01-16']);
   });
 
+  test('opening earlier extends a repeat that started with the run', async () => {
+    const {id} = await server.createProduction({
+      slots: saturdays,
+      openingDate: '2027-01-20',
+      closingDate: '2027-01-24',
+    });
+    await editor.patch(`/editor/productions/${id}`, {
+      openingDate: '2027-01-13',
+    });
+    expect(await listPerformanceDates()).toEqual(['2027-01-16', '2027-01-23']);
+  });
+
   test('closing early keeps the last night by the venue’s date', async () => {
     const {id} = await server.createProduction({
       market: 'BUE',

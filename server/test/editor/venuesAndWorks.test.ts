@@ -108,6 +108,20 @@ describe('works', () => {
     expect(body.genres).toEqual(['comedy', 'musical']);
   });
 
+  test.each([
+    ['Hamelt', 'Hamlet'],
+    ['El príncipe', 'El príncipe'],
+  ])(
+    'correcting the work Hamelt leaves its production %s titled %s',
+    async (title, expectedTitle) => {
+      const work = await server.createWork({title: 'Hamelt'});
+      const {id} = await server.createProduction({work, title});
+      await editor.patch(`/editor/works/${work.id}`, {title: 'Hamlet'});
+      const {body} = await server.guest.get(`/productions/${id}`);
+      expect(body.title).toBe(expectedTitle);
+    },
+  );
+
   test('a work counts its productions', async () => {
     const {work} = await server.createProduction();
     await server.createProduction({work});

@@ -7,13 +7,14 @@ const PRODUCTION_ID = '5f0c2f0e-8f57-4a3e-9d0b-0d5d1c1a2b3c';
 
 function importRun({
   market = 'WE',
+  openingDate = '2027-03-27',
   closingDate = '2027-04-03',
   schedule = 'Sat 19:30',
 } = {}) {
   return importLines(
     server,
     'market,venue,title,opening_date,closing_date,schedule,id',
-    `${market},Lyric,Hamlet,2027-03-27,${closingDate},${schedule},${PRODUCTION_ID}`,
+    `${market},Lyric,Hamlet,${openingDate},${closingDate},${schedule},${PRODUCTION_ID}`,
   );
 }
 
@@ -61,6 +62,21 @@ test('an earlier closing date removes the performances after it', async () => {
 
   expect(await listStartTimes()).toEqual(['03-27T19:30Z']);
 });
+
+test.each([
+  ['', '03-20T19:30Z'],
+  ['Sat 19:30', '03-20T19:30Z'],
+  ['Sat 19:30 from 2027-03-27', '03-27T19:30Z'],
+])(
+  'with an earlier opening date, the schedule %j starts at %s',
+  async (schedule, expectedStart) => {
+    await importRun();
+
+    await importRun({openingDate: '2027-03-20', schedule});
+
+    expect((await listStartTimes())[0]).toBe(expectedStart);
+  },
+);
 
 test('a move to another market keeps local times and cancelled nights', async () => {
   await importRun();

@@ -1,55 +1,58 @@
-import {and, eq, gte, inArray} from 'drizzle-orm';
+import {and, eq, gte, inArray, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import type {LockedProduction} from '../../editor/lockProduction';
-import {getZonedDate} from '../../time/zonedTime';
 import {syncPerformances} from '../syncPerformances';
-import {performances} from '../tables';
+import {performances, productions, venues} from '../tables';
+import {performanceDate} from './runDates';
 
-async function listFuturePerformances(
+/** Lists the future dates on which every performance of a production is cancelled. */
+function listCancelledDates(
   tx: Database,
-  production: LockedProduction,
+  productionIds: string[],
   now: number,
 ) {
-  const rows = await tx
-    .select()
+  const dates = tx
+    .select({
+      productionId: performances.productionId,
+      cancelled: performances.cancelled,
+      date: performanceDate.as('date'),
+    })
     .from(performances)
+    .innerJoin(productions, eq(productions.id, performances.productionId))
+    .innerJoin(venues, eq(venues.id, productions.venueId))
     .where(
       and(
-        eq(performances.productionId, production.id),
+        inArray(performances.productionId, productionIds),
         gte(performances.startsAt, new Date(now)),
       ),
-    );
-  return rows.map(row => ({
-    ...row,
-    date: getZonedDate(row.startsAt.getTime(), production.timezone),
-  }));
+    )
+    .as('dates');
+  return tx
+    .select({id: dates.productionId, date: dates.date})
+    .from(dates)
+    .groupBy(dates.productionId, dates.date)
+    .having(sql`bool_and(${dates.cancelled})`);
 }
 
 /**
- * Calls `syncPerformances` for an edited repeat. A date on which every performance
+ * Calls `syncPerformances` for new or edited repeats. A date on which every performance
  * was cancelled stays cancelled, even though its curtain time has changed.
  */
 export async function syncKeepingCancelledDates(
   tx: Database,
-  production: LockedProduction,
+  productionIds: string[],
   now: number,
 ): Promise<void> {
-  const oldRows = await listFuturePerformances(tx, production, now);
-  const activeDates = new Set(
-    oldRows.filter(row => !row.cancelled).map(row => row.date),
-  );
-  const cancelledDates = new Set(
-    oldRows.map(row => row.date).filter(date => !activeDates.has(date)),
-  );
-
-  await syncPerformances(tx, [production.id], now);
-
-  const newRows = await listFuturePerformances(tx, production, now);
-  const cancelledIds = newRows
-    .filter(row => cancelledDates.has(row.date))
-    .map(row => row.id);
-  await tx
-    .update(performances)
-    .set({cancelled: true})
-    .where(inArray(performances.id, cancelledIds));
+  const cancelledDates = await listCancelledDates(tx, productionIds, now);
+  await syncPerformances(tx, productionIds, now);
+  if (cancelledDates.length === 0) {
+    return;
+  }
+  await tx.execute(sql`
+    update ${performances} set cancelled = true
+    from json_to_recordset(${JSON.stringify(cancelledDates)}) as dates(id uuid, date date)
+    join ${productions} on ${productions.id} = dates.id
+    join ${venues} on ${venues.id} = ${productions.venueId}
+    where ${performances.productionId} = dates.id
+      and ${performances.startsAt} >= ${new Date(now)}
+      and ${performanceDate} = dates.date`);
 }

@@ -36,7 +36,7 @@ function mergeRow({row, venue, stored, workId}: MatchedRow): ProductionValues {
 
 function reportInvalidDates(
   row: ProductionRow,
-  {openingDate, closingDate, schedule}: ProductionValues,
+  {openingDate, closingDate}: ProductionValues,
   reportFault: ReportFault,
 ): void {
   if (closingDate && closingDate < openingDate) {
@@ -47,7 +47,7 @@ function reportInvalidDates(
     );
   }
   if (
-    schedule.some(
+    row.schedule?.some(
       ({startsOn, endsOn}) => endsOn && endsOn < (startsOn ?? openingDate),
     )
   ) {

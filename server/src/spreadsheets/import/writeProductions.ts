@@ -1,15 +1,17 @@
 import {getProductionStatus} from '@bambalina/core/catalogue/status';
 import {foldText} from '@bambalina/core/text/foldText';
 import {inArray} from 'drizzle-orm';
-import {applyRunDates} from '../../catalogue/editing/applyRunDates';
 import {syncKeepingCancelledDates} from '../../catalogue/editing/cancelledDates';
 import {rezonePerformances} from '../../catalogue/editing/marketChange';
 import {replaceCredits} from '../../catalogue/editing/replaceCredits';
+import {
+  applyRunDates,
+  moveScheduleStarts,
+} from '../../catalogue/editing/runDates';
 import {getMarketDates} from '../../catalogue/marketDates';
 import {productions, schedules} from '../../catalogue/tables';
 import {buildBulkInsert} from '../../database/bulkInsert';
 import type {Database} from '../../database/connection';
-import {lockProduction} from '../../editor/lockProduction';
 import type {ColumnKey} from '../catalogueFile/columns';
 import type {PlannedProduction} from './plan';
 import {upsertRecords} from './upsertRecords';
@@ -54,18 +56,19 @@ async function updatePerformances(
   batch: PlannedProduction[],
   now: number,
 ): Promise<void> {
-  for (const {stored, values, changedColumns} of batch) {
+  for (const {stored, values} of batch) {
     if (stored && stored.market !== values.market) {
       await rezonePerformances(tx, values.id, {
         oldMarket: stored.market,
         newMarket: values.market,
       });
     }
-    if (changedColumns.includes('schedule')) {
-      const production = await lockProduction(tx, values.id);
-      await syncKeepingCancelledDates(tx, production, now);
-    }
   }
+
+  const rescheduledIds = batch
+    .filter(({changedColumns}) => changedColumns.includes('schedule'))
+    .map(({values}) => values.id);
+  await syncKeepingCancelledDates(tx, rescheduledIds, now);
 
   const marketDates = getMarketDates(now);
   const productionIds = batch
@@ -95,6 +98,14 @@ export async function writeProductions(
   );
   await upsertRecords(tx, productions, records);
   await replaceCredits(tx, listReplacements(batch, 'credits'));
+  for (const {stored, values} of batch) {
+    if (stored) {
+      await moveScheduleStarts(tx, values.id, {
+        oldDate: stored.openingDate,
+        newDate: values.openingDate,
+      });
+    }
+  }
   await replaceSchedules(tx, batch);
   await updatePerformances(tx, batch, now);
 }
