@@ -334,7 +334,9 @@ CREATE INDEX "log_entries_seen_order" ON "log_entries" USING btree ("user_id",co
 CREATE INDEX "log_entries_feed" ON "log_entries" USING btree ("user_id","activity_at","id") WHERE "log_entries"."in_feed";--> statement-breakpoint
 CREATE INDEX "log_entries_reviews" ON "log_entries" USING btree ("production_id","activity_at","id") WHERE "log_entries"."review_text" is not null;--> statement-breakpoint
 CREATE INDEX "watchlist_items_by_production" ON "watchlist_items" USING btree ("production_id");--> statement-breakpoint
+CREATE INDEX "moderation_cases_by_decision" ON "moderation_cases" USING btree ("decided_at","author_id","production_id");--> statement-breakpoint
 CREATE INDEX "reports_by_case" ON "reports" USING btree ("author_id","production_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("author_id","production_id","created_at") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_recipient" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("recipient_id") WHERE not "notifications"."read";--> statement-breakpoint

@@ -3,8 +3,8 @@ import type {
   CaseStatus,
   ModerationCase,
 } from '@bambalina/core/moderation/report';
-import {idSchema} from '@bambalina/core/validation/scalars';
-import {and, eq, sql, type SQL} from 'drizzle-orm';
+import {idSchema, instantSchema} from '@bambalina/core/validation/scalars';
+import {and, asc, desc, eq, gt, lt, not, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {publicUserJson} from '../accounts/publicUser';
 import {users} from '../accounts/tables';
@@ -29,25 +29,31 @@ const latestReportId = sql<string>`(
   order by ${isReportOpen} desc, ${reports.createdAt} desc, ${reports.id} desc limit 1
 )`;
 
-/** A queue is sorted by `rank`, `time` and the case's id, all ascending. */
+const caseKeyColumns = [moderationCases.authorId, moderationCases.productionId];
+const timeSchema = instantSchema.transform(instant => new Date(instant));
+
 const QUEUES = {
   open: {
     condition: sql`exists (select ${fromOpenReports})`,
     fromReports: fromOpenReports,
-    rank: sql`case when ${moderationCases.hidden} then 0 else 1 end`,
-    time: selectEpochMs(
+    sortColumns: [
+      not(moderationCases.hidden),
       sql`(select min(${reports.createdAt}) ${fromOpenReports})`,
-    ),
+      ...caseKeyColumns,
+    ],
+    sortKeySchema: z.tuple([z.boolean(), timeSchema, idSchema, idSchema]),
+    direction: asc,
+    isAfter: gt,
   },
   decided: {
     condition: sql`not exists (select ${fromOpenReports})`,
     fromReports: fromAllReports,
-    rank: sql`0`,
-    time: sql`-${selectEpochMs(moderationCases.decidedAt)}`,
+    sortColumns: [moderationCases.decidedAt, ...caseKeyColumns],
+    sortKeySchema: z.tuple([timeSchema, idSchema, idSchema]),
+    direction: desc,
+    isAfter: lt,
   },
-} satisfies Record<CaseStatus, Record<string, SQL>>;
-
-const sortKeySchema = z.tuple([z.int32(), z.int(), idSchema]);
+};
 
 const reportJson = selectJsonObject({
   id: reports.id,
@@ -61,9 +67,9 @@ export async function listCases(
   {db, clock}: ServerContext,
   {status, cursor, limit}: PageQuery & {status: CaseStatus},
 ): Promise<Page<ModerationCase>> {
-  const {condition, fromReports, rank, time} = QUEUES[status];
-  const sortColumns = sql`${rank}, ${time}, ${latestReportId}`;
-  const cursorKey = decodeCursor(cursor, sortKeySchema);
+  const queue = QUEUES[status];
+  const sortColumns = sql.join(queue.sortColumns, sql`, `);
+  const cursorKey = decodeCursor<unknown[]>(cursor, queue.sortKeySchema);
   const rows = await db
     .select({
       id: latestReportId,
@@ -73,7 +79,7 @@ export async function listCases(
       production: selectCard(moderationCases.productionId),
       currentText: logEntries.reviewText,
       reports: sql<SelectedValue<typeof reportJson>[]>`to_json(array(
-        select ${reportJson} ${fromReports} order by ${reports.createdAt}, ${reports.id}
+        select ${reportJson} ${queue.fromReports} order by ${reports.createdAt}, ${reports.id}
       ))`,
       sortKey: sql`json_build_array(${sortColumns})`,
     })
@@ -86,8 +92,13 @@ export async function listCases(
         productionId: logEntries.productionId,
       }),
     )
-    .where(and(condition, cursorKey && sql`(${sortColumns}) > ${cursorKey}`))
-    .orderBy(sql`(${sortColumns})`)
+    .where(
+      and(
+        queue.condition,
+        cursorKey && queue.isAfter(sql`(${sortColumns})`, sql`${cursorKey}`),
+      ),
+    )
+    .orderBy(...queue.sortColumns.map(queue.direction))
     .limit(limit + 1);
 
   const marketDates = getMarketDates(clock.now());

@@ -1,4 +1,5 @@
 import {REPORT_STATUSES} from '@bambalina/core/moderation/report';
+import {sql} from 'drizzle-orm';
 import {
   boolean,
   foreignKey,
@@ -26,7 +27,14 @@ export const moderationCases = pgTable(
     hidden: boolean().notNull().default(false),
     decidedAt: instantColumn(),
   },
-  table => [primaryKey({columns: [table.authorId, table.productionId]})],
+  table => [
+    primaryKey({columns: [table.authorId, table.productionId]}),
+    index('moderation_cases_by_decision').on(
+      table.decidedAt,
+      table.authorId,
+      table.productionId,
+    ),
+  ],
 );
 
 export const reports = pgTable(
@@ -48,6 +56,9 @@ export const reports = pgTable(
       foreignColumns: [moderationCases.authorId, moderationCases.productionId],
     }).onDelete('cascade'),
     index('reports_by_case').on(table.authorId, table.productionId),
+    index('reports_open')
+      .on(table.authorId, table.productionId, table.createdAt)
+      .where(sql`${table.status} = 'open'`),
     index('reports_by_reporter').on(table.reporterId),
   ],
 );
