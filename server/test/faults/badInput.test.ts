@@ -1,18 +1,15 @@
 import {routes} from '@bambalina/core/api/routes';
 import {buildLinkPath} from '@bambalina/core/links/linkPaths';
-import Papa from 'papaparse';
-import {beforeAll, beforeEach, expect, test} from 'vitest';
+import {inspect} from 'node:util';
+import {beforeAll, expect, test} from 'vitest';
 import {buildDrawnPosterPath} from '../../src/pages/posters/posterPath';
-import {buildXlsx} from '../support/buildXlsx';
-import {createImageUpload, createSolidImage} from '../support/images';
 import {setUpTestServer} from '../support/setUpTestServer';
-import {listBoundaryValues, listCorruptFiles} from './generator/badValues';
+import {listBadInputs} from './generator/badInputs';
 import {
   buildUrl,
   buildValidInput,
   findValidInput,
   isInputAccepted,
-  listBadInputs,
   sendInput,
 } from './generator/routeInputs';
 import {renewProduction, storeRecords} from './generator/storeRecords';
@@ -34,26 +31,6 @@ const MALFORMED_BODIES = [
   [MULTIPART, `${PART_HEADER}; filename="a"\r\n\r\nno closing boundary`],
 ];
 
-const CATALOGUE_ROW = {
-  market: 'WE',
-  venue: 'Globe',
-  area: 'Soho',
-  address: '21 New Globe Walk',
-  lat: '51.5',
-  lng: '-0.1',
-  title: 'Macbeth',
-  work: 'Macbeth',
-  version: 'Revival',
-  genres: 'drama',
-  opening_date: '2027-01-01',
-  closing_date: '2027-01-31',
-  schedule: 'Sat 19:30',
-  credits: 'Director: A. Name',
-  synopsis: 'A tragedy',
-  runtime: '120',
-  ticket_url: 'https://tickets.example.com/macbeth',
-};
-
 const allRoutes = Object.values(routes);
 const readRoutes = allRoutes.filter(({method}) => method === 'GET');
 // The writes that take no input include those that end the session.
@@ -69,9 +46,6 @@ beforeAll(async () => {
   records = await storeRecords(server);
   ({editor} = records);
 });
-beforeEach(async () => {
-  records = await renewProduction(server, records);
-});
 
 function buildValidUrl(route) {
   return buildUrl(route, buildValidInput(route, records.samplesByName));
@@ -82,7 +56,7 @@ function expectNoServerError({status}, {method, path}, input) {
     const logLine = server.logLines.findLast(line =>
       line.includes('request failed'),
     );
-    const inputText = JSON.stringify(input).slice(0, 400);
+    const inputText = inspect(input, {depth: 4, maxStringLength: 400});
     expect
       .soft(status, `${method} ${path} ${inputText}\n${logLine}`)
       .toBeLessThan(500);
@@ -98,11 +72,17 @@ test('the generator builds a valid input for every route', () => {
 });
 
 test.each([...readRoutes, ...writeRoutes])(
-  'no corrupt field or forged cursor gives a 5xx on $method $path',
+  'no corrupt field, cursor or file gives a 5xx on $method $path',
   async route => {
-    const valid = await findValidInput(editor, route, records);
+    const routeRecords =
+      route.method === 'GET' ? records : await renewProduction(server, records);
+    const valid = await findValidInput(editor, route, routeRecords);
     expectNoServerError(valid.response, route, valid.input);
-    for (const input of listBadInputs(route, valid, records.samplesByName)) {
+    for (const input of listBadInputs(
+      route,
+      valid,
+      routeRecords.samplesByName,
+    )) {
       expectNoServerError(await sendInput(editor, route, input), route, input);
     }
   },
@@ -141,43 +121,6 @@ test('no malformed header or percent-encoding gives a 5xx', async () => {
     ])) {
       expectNoServerError(response, route, url);
     }
-  }
-});
-
-test('no corrupt file gives a 5xx on an upload route', async () => {
-  const rows = [Object.keys(CATALOGUE_ROW), Object.values(CATALOGUE_ROW)];
-  const validFiles = await Promise.all([
-    ...['jpeg', 'png', 'webp'].map(format =>
-      createSolidImage().toFormat(format).toBuffer(),
-    ),
-    Buffer.from(Papa.unparse(rows)),
-    buildXlsx({Season: rows}),
-  ]);
-  for (const route of allRoutes.filter(({upload}) => upload)) {
-    for (const [fileIndex, bytes] of validFiles
-      .flatMap(listCorruptFiles)
-      .entries()) {
-      const response = await editor.request(
-        route.method,
-        buildValidUrl(route),
-        createImageUpload(bytes),
-      );
-      expectNoServerError(response, route, {fileIndex});
-    }
-  }
-});
-
-test('no corrupt cell gives a 5xx on a catalogue import', async () => {
-  const changes = Object.entries(CATALOGUE_ROW).flatMap(([column, cell]) =>
-    listBoundaryValues(cell).map(value => ({[column]: value})),
-  );
-  for (const change of changes) {
-    const csv = Papa.unparse([{...CATALOGUE_ROW, ...change}]);
-    const response = await editor.post(
-      '/editor/imports',
-      createImageUpload(csv),
-    );
-    expectNoServerError(response, routes.importCatalogue, change);
   }
 });
 

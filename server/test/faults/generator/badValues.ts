@@ -117,12 +117,3 @@ export function listForgedCursors(cursor) {
     Buffer.from(String(JSON.stringify(badKey))).toString('base64url'),
   );
 }
-
-/** Returns truncated copies of `bytes`, and copies with one byte inverted. */
-export function listCorruptFiles(bytes) {
-  const indexes = [0, ...sampleValues(fc.nat(bytes.length - 1), 4)];
-  return indexes.flatMap(index => [
-    bytes.subarray(0, index),
-    bytes.with(index, ~bytes[index]),
-  ]);
-}

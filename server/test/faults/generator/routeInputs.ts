@@ -1,10 +1,7 @@
-import fc from 'fast-check';
-import {listCorruptions, listForgedCursors, sampleValues} from './badValues';
-import {buildAllFields, buildRequiredFields} from './validInput';
+import {FILE_KINDS} from './files';
+import {buildRequiredFields} from './validValues';
 
-const INPUT_PARTS = ['params', 'query', 'body'];
-const REJECTED_INPUTS_PER_FIELD = 2;
-const COMBINED_INPUTS_PER_FIELD = 2;
+export const INPUT_PARTS = ['params', 'query', 'body', 'options'];
 
 function encodeUrlPart(value) {
   const text = typeof value === 'string' ? value : JSON.stringify(value);
@@ -21,11 +18,21 @@ export function buildUrl(route, {params, query}) {
   return `${path}?${pairs.join('&')}`;
 }
 
+function buildBody(route, {body, file, options}) {
+  if (!route.upload) {
+    return route.body && body;
+  }
+  const formData = new FormData();
+  formData.append('file', new Blob([file]), 'file');
+  formData.append('options', JSON.stringify(options));
+  return formData;
+}
+
 export function sendInput(client, route, input) {
   return client.request(
     route.method,
     buildUrl(route, input),
-    route.body && input.body,
+    buildBody(route, input),
   );
 }
 
@@ -44,76 +51,28 @@ export function buildValidInput(route, samplesByName) {
   );
 }
 
-/** Tries each stored id as the route's `:id`, until the route finds its record. */
-export async function findValidInput(
-  client,
-  route,
-  {storedIds, samplesByName},
-) {
+function listCandidates(route, {storedIds, samplesByName}) {
+  const ids = route.path.includes(':id') ? storedIds : [undefined];
+  return ids.flatMap(id =>
+    (route.upload ? FILE_KINDS : [{}]).map(({validFile, badFiles = []}) => ({
+      input: {
+        ...buildValidInput(route, {...samplesByName, id}),
+        file: validFile,
+      },
+      badFiles,
+    })),
+  );
+}
+
+/** Tries each stored id and each kind of file, until the route accepts one. */
+export async function findValidInput(client, route, records) {
   let result;
-  for (const id of route.path.includes(':id') ? storedIds : [undefined]) {
-    const input = buildValidInput(route, {...samplesByName, id});
-    result = {input, response: await sendInput(client, route, input)};
-    if (result.response.status !== 404) {
+  for (const candidate of listCandidates(route, records)) {
+    const response = await sendInput(client, route, candidate.input);
+    result = {...candidate, response};
+    if (route.upload ? response.status === 200 : response.status !== 404) {
       break;
     }
   }
   return result;
-}
-
-function applyChange(input, {part, name, value}) {
-  return {...input, [part]: {...input[part], [name]: value}};
-}
-
-/** Returns one list of changes per field. */
-function listFieldChanges(route, samplesByName, nextCursor) {
-  return INPUT_PARTS.flatMap(part =>
-    Object.entries(buildAllFields(route[part], samplesByName)).map(
-      ([name, validValue]) =>
-        [
-          validValue,
-          ...(name === 'cursor' && nextCursor
-            ? listForgedCursors(nextCursor)
-            : listCorruptions(validValue)),
-        ].map(value => ({part, name, value})),
-    ),
-  );
-}
-
-/**
- * Corrupts one field of a valid input at a time. Returns every result that the
- * schemas accept, because those reach the handler, seeded combinations of them,
- * and a seeded sample of the results that the schemas reject.
- */
-export function listBadInputs(route, {input, response}, samplesByName) {
-  const isAccepted = change =>
-    isInputAccepted(route, applyChange(input, change));
-  const changesByField = listFieldChanges(
-    route,
-    samplesByName,
-    response.body.nextCursor,
-  );
-  const acceptedChanges = changesByField.flat().filter(isAccepted);
-  const rejectedChanges = changesByField
-    .map(changes => changes.filter(change => !acceptedChanges.includes(change)))
-    .filter(changes => changes.length > 0)
-    .flatMap((changes, index) =>
-      sampleValues(
-        fc.constantFrom(...changes),
-        REJECTED_INPUTS_PER_FIELD,
-        route.path.length + index,
-      ),
-    );
-  const combinations = sampleValues(
-    fc.shuffledSubarray(acceptedChanges, {
-      maxLength: Math.min(4, acceptedChanges.length),
-    }),
-    COMBINED_INPUTS_PER_FIELD * changesByField.length,
-  );
-  return [
-    ...[...rejectedChanges, ...acceptedChanges].map(change =>
-      applyChange(input, change),
-    ),
-    ...combinations.map(changes => changes.reduce(applyChange, input)),
-  ];
 }

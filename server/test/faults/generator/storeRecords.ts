@@ -5,11 +5,36 @@ import {reportReview} from '../../support/moderation';
 import {listStoredIds} from '../../support/routeRequests';
 import {saveEntry} from '../../support/social';
 
-function createProduction(server) {
+let venueCount = 0;
+
+async function createProduction(server) {
   return server.createProduction({
     title: 'Hamlet',
+    venue: await server.createVenue({name: `Hamlet Hall ${++venueCount}`}),
     slots: [{weekday: 4, time: '19:30'}],
   });
+}
+
+async function addProductionSamples(
+  server,
+  production,
+  {editor, samplesByName},
+) {
+  const {id: productionId, venueId, workId} = production;
+  const [{id: performanceId}] = await server.query(
+    'select id from performances where production_id = $1',
+    [productionId],
+  );
+  const ids = {productionId, venueId, workId, performanceId};
+  return {
+    editor,
+    storedIds: [
+      ...Object.values(ids),
+      editor.id,
+      ...(await listStoredIds(server)),
+    ],
+    samplesByName: {...samplesByName, ...ids},
+  };
 }
 
 /** Stores at least two records for every list, so that each has a second page. */
@@ -46,9 +71,10 @@ export async function storeRecords(server) {
     await editor.put(`/blocks/${id}`);
     await editor.put(`/editor/suspensions/${id}`);
   }
+  await server.createProduction({title: 'King Lear'});
   await addPasskey(editor);
   const {avatarUrl} = (await setAvatar(editor)).body;
-  return {
+  return addProductionSamples(server, productions[0], {
     editor,
     samplesByName: {
       userId: friends[0].id,
@@ -56,21 +82,10 @@ export async function storeRecords(server) {
       imageId: avatarUrl.split('/').at(-1),
       market: 'WE',
     },
-  };
+  });
 }
 
 /** Points the samples at a new production, which no earlier input has changed. */
-export async function renewProduction(server, {editor, samplesByName}) {
-  const {id: productionId, venueId, workId} = await createProduction(server);
-  return {
-    editor,
-    storedIds: [
-      productionId,
-      venueId,
-      workId,
-      editor.id,
-      ...(await listStoredIds(server)),
-    ],
-    samplesByName: {...samplesByName, productionId, venueId, workId},
-  };
+export async function renewProduction(server, records) {
+  return addProductionSamples(server, await createProduction(server), records);
 }

@@ -17,14 +17,20 @@ const SAMPLE_VALUES = [
 
 /** `samplesByName` gives fields such as `productionId` the id of a stored record. */
 function buildValidValue(schema, name, samplesByName) {
-  const {shape, element, innerType, in: inputSchema} = schema.def;
+  const {shape, element, keyType, valueType, innerType} = schema.def;
   if (shape) {
     return buildAllFields(schema, samplesByName);
   }
   if (element) {
     return [buildValidValue(element, name.replace(/s$/, ''), samplesByName)];
   }
-  const innerSchema = innerType ?? inputSchema;
+  if (keyType) {
+    const [key, value] = [keyType, valueType].map(type =>
+      buildValidValue(type, name, samplesByName),
+    );
+    return {[key]: value};
+  }
+  const innerSchema = innerType ?? schema.in;
   return [
     samplesByName[name],
     innerSchema && buildValidValue(innerSchema, name, samplesByName),
