@@ -19,6 +19,8 @@ await build({
     xlsxWorker: 'src/spreadsheets/table/xlsxWorker.js',
   },
   outdir: options.outdir,
+  // Otherwise esbuild reads the app's, which a server-only install cannot resolve.
+  tsconfig: 'tsconfig.json',
   bundle: true,
   platform: 'node',
   target: 'node20',
