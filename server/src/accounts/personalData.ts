@@ -27,7 +27,7 @@ function selectRows(
   ownerId: Column = users.id,
 ): SQL {
   return sql`(
-    select coalesce(json_agg(${selectJsonObject(fields)}), '[]')
+    select coalesce(json_agg(${selectJsonObject(fields)} order by ${ownerColumn.table}), '[]')
     from ${ownerColumn.table} where ${ownerColumn} = ${ownerId}
   )`;
 }
