@@ -316,7 +316,7 @@ CREATE INDEX "sessions_by_account" ON "sessions" USING btree ("account_id");--> 
 CREATE INDEX "users_search" ON "users" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("handle") WHERE "users"."suspended";--> statement-breakpoint
 CREATE INDEX "users_by_avatar" ON "users" USING btree ("avatar_image_id");--> statement-breakpoint
-CREATE INDEX "credits_search" ON "credits" USING gin ("folded_name" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "performances_by_start" ON "performances" USING btree ("starts_at");--> statement-breakpoint
 CREATE INDEX "productions_by_work" ON "productions" USING btree ("work_id");--> statement-breakpoint
 CREATE INDEX "productions_by_venue" ON "productions" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "productions_by_closing_date" ON "productions" USING btree ("closing_date");--> statement-breakpoint

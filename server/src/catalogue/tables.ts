@@ -133,10 +133,7 @@ export const credits = pgTable(
     name: text().notNull(),
     foldedName: text().notNull(),
   },
-  table => [
-    primaryKey({columns: [table.productionId, table.position]}),
-    createSearchIndex('credits_search', table.foldedName),
-  ],
+  table => [primaryKey({columns: [table.productionId, table.position]})],
 );
 
 /** A weekly repeat, in the venue's local time. */
@@ -170,6 +167,7 @@ export const performances = pgTable(
   },
   table => [
     unique('performances_start_unique').on(table.productionId, table.startsAt),
+    index('performances_by_start').on(table.startsAt),
   ],
 );
 
