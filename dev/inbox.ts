@@ -13,7 +13,9 @@ export interface Inbox {
 }
 
 /** Starts a real SMTP server on loopback that keeps messages in memory. */
-export async function startInbox(): Promise<Inbox> {
+export async function startInbox(
+  onMessage?: (message: InboxMessage) => void,
+): Promise<Inbox> {
   const messages: InboxMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -23,7 +25,9 @@ export async function startInbox(): Promise<Inbox> {
     onData(stream, session, done) {
       simpleParser(stream).then(({subject = '', text = ''}) => {
         for (const {address} of session.envelope.rcptTo) {
-          messages.unshift({id: messages.length, to: address, subject, text});
+          const message = {id: messages.length, to: address, subject, text};
+          messages.unshift(message);
+          onMessage?.(message);
         }
         done();
       }, done);

@@ -38,7 +38,9 @@ async function main(): Promise<void> {
     await dropDatabase(databaseName);
   }
   const databaseUrl = await ensureDatabase(databaseName);
-  const inbox = await startInbox();
+  const inbox = await startInbox(({to, subject}) =>
+    console.log(`E-mail to ${to}: ${subject}`),
+  );
   const push = createLocalPush();
   const previewPort = await findFreePort(PREVIEW_PORT);
   const settings = createLocalSettings({
