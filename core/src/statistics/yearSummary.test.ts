@@ -2,6 +2,7 @@ import {expect, test} from 'vitest';
 import type {Card} from '../catalogue/production';
 import {
   countUndatedVisits,
+  getDefaultYear,
   getKnownHours,
   listVisitYears,
   summarizeYear,
@@ -56,6 +57,18 @@ test('years with a visit are listed once, latest first', () => {
     createRecord({dates: ['2027-01-01', '2026-07-01']}),
   ];
   expect(listVisitYears(records)).toEqual(['2027', '2026', '2019']);
+});
+
+test('the default year in January is the one just ended', () => {
+  expect(getDefaultYear(['2027', '2026'], '2027-01-31')).toBe('2026');
+});
+
+test('the default year from February is the latest one', () => {
+  expect(getDefaultYear(['2027', '2026'], '2027-02-01')).toBe('2027');
+});
+
+test('a year without visits is never the default', () => {
+  expect(getDefaultYear(['2027', '2019'], '2027-01-08')).toBe('2027');
 });
 
 test('undated visits are counted apart', () => {

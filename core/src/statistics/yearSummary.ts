@@ -87,6 +87,16 @@ export function listVisitYears(records: ProductionEntry[]): string[] {
   return listSeenYears(records.flatMap(({entry}) => entry ?? []));
 }
 
+/** The latest of `years`, except that January looks back on the year just ended. */
+export function getDefaultYear(
+  years: string[],
+  today: string,
+): string | undefined {
+  const previousYear = String(Number(getYear(today)) - 1);
+  const isJanuary = getMonthIndex(today) === 0;
+  return isJanuary && years.includes(previousYear) ? previousYear : years[0];
+}
+
 /** Undated visits belong to no year. */
 export function countUndatedVisits(records: ProductionEntry[]): number {
   return records

@@ -1,3 +1,5 @@
+import {getDefaultYear} from '@bambalina/core/statistics/yearSummary';
+import {formatLocalDate} from '@bambalina/core/time/localDate';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
@@ -7,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {StackHeader} from '../../components/StackHeader';
 import {useDiaryQuery} from '../../hooks/useDiary';
+import {useNow} from '../../hooks/useNow';
 import {useVisitYears} from '../../hooks/useYearSummary';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
@@ -18,8 +21,10 @@ export function YearInReviewScreen() {
   const {t} = useTranslation();
   const query = useDiaryQuery();
   const {years, undatedVisitCount} = useVisitYears();
+  const today = formatLocalDate(useNow());
   const [chosenYear, setChosenYear] = useState<string>();
-  const year = years.find(value => value === chosenYear) ?? years[0];
+  const year =
+    years.find(value => value === chosenYear) ?? getDefaultYear(years, today);
   return (
     <Screen
       header={<StackHeader title={t('year.title')} />}
