@@ -22,7 +22,7 @@ function definePerson(
 
 export const SAMPLE_REGULAR = definePerson('Inés Duarte', 'ines', 'BUE');
 export const SAMPLE_EDITOR = definePerson('Edith Marlow', 'editor', 'WE');
-const SAMPLE_FRIEND = definePerson('Tomás Rey', 'tomas', 'WE');
+export const SAMPLE_FRIEND = definePerson('Tomás Rey', 'tomas', 'WE');
 
 /** Invented people. They sign in as anyone does, with a code from the inbox. */
 export const SAMPLE_PEOPLE = [

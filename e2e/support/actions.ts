@@ -17,6 +17,11 @@ export function selectTab(page, name) {
   return page.getByRole('tab', {name, exact: true}).click();
 }
 
+/** Resolves when no skeleton or spinner is left. */
+export function waitForContent(page) {
+  return expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
 /** Completes the e-mail and code steps of the open sign-in screen, in either language. */
 export async function submitEmailCode(page, server, email) {
   await getTextbox(page, 'E-mail').fill(email);

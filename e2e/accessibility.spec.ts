@@ -1,0 +1,67 @@
+import AxeBuilder from '@axe-core/playwright';
+import {createRequire} from 'node:module';
+import {SAMPLE_EDITOR} from '../dev/samples/accounts';
+import {loadSamples} from '../dev/samples/loadSamples';
+import {getVisibleText, signIn, waitForContent} from './support/actions';
+import {expect, test} from './support/fixtures';
+import {createRouteParams, SCREEN_GROUPS} from './support/sampleScreens';
+
+const SERIOUS_IMPACTS = ['serious', 'critical'];
+
+// Node loads the app's files as CommonJS, without named exports for `import`.
+const {createLinking} = createRequire(import.meta.url)(
+  '../src/navigation/linking',
+);
+const {Tabs, ...stackRoutes} = createLinking('').config.screens;
+const routes = {...Tabs.screens, ...stackRoutes};
+
+function buildPath(routeName, params) {
+  const pattern = routes[routeName].path ?? routes[routeName];
+  return `/${pattern.replace(/:(\w+)\??/g, (_match, name) => params[name])}`;
+}
+
+async function findSeriousViolations(page) {
+  // Legacy mode skips the extra page that only cross-origin frames need.
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .options({resultTypes: ['violations']})
+    .analyze();
+  return violations
+    .filter(({impact}) => SERIOUS_IMPACTS.includes(impact))
+    .flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
+}
+
+test('every route has a screen to check', () => {
+  const screenNames = Object.values(SCREEN_GROUPS).flatMap(Object.keys);
+
+  expect(screenNames.sort()).toEqual(Object.keys(routes).sort());
+});
+
+for (const [groupName, screens] of Object.entries(SCREEN_GROUPS)) {
+  test(`axe finds nothing serious on the ${groupName} screens`, async ({
+    page,
+    server,
+  }) => {
+    test.slow();
+    await loadSamples(server.context);
+    const params = await createRouteParams(server);
+    // Text in the middle of a fade would fail the contrast rule.
+    await page.emulateMedia({reducedMotion: 'reduce'});
+    if (groupName !== 'guest') {
+      await signIn(page, server, SAMPLE_EDITOR);
+    }
+
+    for (const [routeName, {prepare, expectedText}] of Object.entries(
+      screens,
+    )) {
+      await test.step(routeName, async () => {
+        await page.goto(buildPath(routeName, params));
+        await prepare?.(page, server);
+        await getVisibleText(page, expectedText).first().waitFor();
+        await waitForContent(page);
+
+        expect.soft(await findSeriousViolations(page), routeName).toEqual([]);
+      });
+    }
+  });
+}
