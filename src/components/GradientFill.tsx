@@ -12,7 +12,7 @@ const LINES = {
 interface GradientFillProps {
   direction: keyof typeof LINES;
   stops: Gradient['stops'];
-  style: ViewStyle;
+  style?: ViewStyle;
 }
 
 /** A background layer that fills its parent. */

@@ -11,7 +11,7 @@ import {
 import {useLayout} from '../hooks/useLayout';
 import type {PagedQuery} from '../hooks/usePagedQuery';
 import {usePullToRefresh} from '../hooks/usePullToRefresh';
-import {spacing, textColors} from '../styles/theme';
+import {sizes, spacing, textColors} from '../styles/theme';
 import {QueryBoundary} from './QueryBoundary';
 import {RetryNotice} from './RetryNotice';
 
@@ -88,5 +88,5 @@ function NextPageStatus<Item>({query}: {query: PagedQuery<Item>}) {
 }
 
 const styles = StyleSheet.create({
-  item: {paddingBottom: spacing.sm},
+  item: {paddingBottom: sizes.cardGap},
 });

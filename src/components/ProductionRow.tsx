@@ -3,10 +3,10 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../navigation/routes';
 import {layout} from '../styles/layout';
-import {spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {Poster} from './poster/Poster';
 import {Touchable, type TouchableProps} from './Touchable';
+import {VersionAndVenue} from './VersionAndVenue';
 
 const THUMBNAIL_WIDTH = 44;
 
@@ -28,9 +28,7 @@ export function ProductionSummary({
         <AppText variant="heading" numberOfLines={2}>
           {production.title}
         </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={2}>
-          {production.versionLabel} · {production.venue.name}
-        </AppText>
+        <VersionAndVenue production={production} />
         {children}
       </View>
     </View>
@@ -69,5 +67,5 @@ export function ProductionRow({
 
 const styles = StyleSheet.create({
   summary: {flex: 1, gap: 12},
-  row: {paddingHorizontal: 12, paddingVertical: spacing.sm},
+  row: {paddingHorizontal: 12, paddingVertical: 10},
 });

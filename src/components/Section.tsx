@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../styles/theme';
+import {sizes, spacing} from '../styles/theme';
 import {SectionHeader} from './SectionHeader';
 
 interface SectionProps {
@@ -19,5 +19,5 @@ export function Section({children, ...headerProps}: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.sm, marginVertical: spacing.xs},
+  section: {gap: sizes.cardGap, marginVertical: spacing.xs},
 });

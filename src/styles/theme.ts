@@ -68,6 +68,8 @@ export const radii = {
 
 export const sizes = {
   gutter: spacing.md,
+  /** The gap between the cards of a list. */
+  cardGap: 12,
   touchTarget: Platform.select({android: 48, default: 44}),
   chip: 36,
   button: 52,

@@ -11,8 +11,14 @@ import {Button} from '../Button';
 import {ConfirmSheet, type ConfirmSheetProps} from '../ConfirmSheet';
 import {DiscardChangesGuard} from '../DiscardChangesGuard';
 import {ErrorText} from '../ErrorText';
+import {GradientFill} from '../GradientFill';
 import {ScrollContent} from '../ScrollContent';
 import {DeleteButton, type Deletion} from './DeleteButton';
+
+const FOOTER_FADE = [
+  {offset: 0, color: colors.background, opacity: 0},
+  {offset: 0.4, color: colors.background},
+];
 
 interface FormBodyProps {
   form: Form<FormikValues>;
@@ -70,6 +76,7 @@ export function FormBody({
           {paddingHorizontal: columnPadding},
           !isDocked && [styles.floating, {paddingBottom: bottomPadding}],
         ]}>
+        {!isDocked && <GradientFill direction="vertical" stops={FOOTER_FADE} />}
         {error !== undefined && (
           <View style={styles.error}>
             <ErrorText message={error} />
@@ -95,7 +102,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     pointerEvents: 'box-none',
   },
-  floating: {position: 'absolute', left: 0, right: 0, bottom: 0},
+  floating: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.lg,
+  },
   error: {
     padding: 12,
     borderWidth: 1,

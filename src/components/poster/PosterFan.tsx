@@ -6,7 +6,10 @@ import {Poster, type PosterSubject} from './Poster';
 /** The first production's poster, with the next two fanned out behind it. */
 export function PosterFan({productions}: {productions: PosterSubject[]}) {
   const width = useLayout().isTablet ? 150 : 104;
-  const slotStyles = [styles.first, styles.second, styles.third];
+  const slotStyles =
+    productions.length === 2
+      ? [[styles.first, styles.firstOfPair], styles.secondOfPair]
+      : [styles.first, styles.second, styles.third];
   return (
     <View style={styles.fan}>
       {productions.slice(0, slotStyles.length).map((production, index) => (
@@ -24,6 +27,13 @@ const styles = StyleSheet.create({
     zIndex: 1,
     borderRadius: radii.poster,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.6)',
+  },
+  firstOfPair: {
+    transform: [{translateX: '-40%'}, {rotate: '-6deg'}, {scale: 0.92}],
+  },
+  secondOfPair: {
+    position: 'absolute',
+    transform: [{translateX: '40%'}, {rotate: '6deg'}, {scale: 0.92}],
   },
   second: {
     position: 'absolute',

@@ -13,7 +13,7 @@ import {SearchField} from '../../components/SearchField';
 import {Sheet} from '../../components/Sheet';
 import {useDiaryQuery, useSeenEntries} from '../../hooks/useDiary';
 import type {SeenEntry} from '../../services/diaryLists';
-import {spacing} from '../../styles/theme';
+import {sizes} from '../../styles/theme';
 
 interface SeenPickerProps {
   excludedProductions: Card[];
@@ -101,5 +101,5 @@ export function SeenPicker({
 }
 
 const styles = StyleSheet.create({
-  row: {marginBottom: spacing.sm},
+  row: {marginBottom: sizes.cardGap},
 });

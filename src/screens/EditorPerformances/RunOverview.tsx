@@ -7,7 +7,7 @@ import {CardRow} from '../../components/CardRow';
 import {ProductionRecordRow} from '../../components/editor/ProductionRecordRow';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useAppNavigation} from '../../navigation/routes';
-import {spacing} from '../../styles/theme';
+import {sizes, spacing} from '../../styles/theme';
 import {ClosingDateSheet} from './ClosingDateSheet';
 import {ScheduleRows} from './ScheduleRows';
 
@@ -47,6 +47,6 @@ export function RunOverview({production}: {production: ProductionRecord}) {
 }
 
 const styles = StyleSheet.create({
-  overview: {gap: spacing.sm, paddingBottom: spacing.sm},
+  overview: {gap: sizes.cardGap, paddingBottom: spacing.sm},
   addButton: {marginVertical: spacing.sm},
 });

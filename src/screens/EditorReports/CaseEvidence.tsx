@@ -62,13 +62,12 @@ function ReasonRow({report}: {report: Report}) {
   return (
     <View style={layout.row}>
       <Icon name="flag" size={16} color="danger" />
-      <AppText variant="label" style={layout.fill}>
-        {report.reason}
+      <View style={layout.fill}>
+        <AppText variant="label">{report.reason}</AppText>
         <AppText variant="caption" color="muted">
-          {' · '}
           {formatRelativeTime(report.createdAt, now)}
         </AppText>
-      </AppText>
+      </View>
     </View>
   );
 }

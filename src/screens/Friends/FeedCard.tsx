@@ -6,6 +6,7 @@ import {EntryByline} from '../../components/review/EntryByline';
 import {ReviewActions} from '../../components/review/ReviewActions';
 import {ReviewText} from '../../components/review/ReviewText';
 import {Touchable} from '../../components/Touchable';
+import {VersionAndVenue} from '../../components/VersionAndVenue';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {sizes, spacing} from '../../styles/theme';
@@ -40,9 +41,7 @@ export function FeedCard({entry}: {entry: Entry}) {
             <AppText variant="heading" numberOfLines={2}>
               {production.title}
             </AppText>
-            <AppText variant="caption" color="secondary" numberOfLines={2}>
-              {production.versionLabel} · {production.venue.name}
-            </AppText>
+            <VersionAndVenue production={production} />
           </Touchable>
           <ReviewText entry={entry} excerptLength={EXCERPT_LENGTH} />
         </View>

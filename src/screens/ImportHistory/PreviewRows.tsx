@@ -10,7 +10,7 @@ import {ScoreBadge} from '../../components/ScoreBadge';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
 import {layout} from '../../styles/layout';
-import {spacing} from '../../styles/theme';
+import {sizes, spacing} from '../../styles/theme';
 import {SourceRow} from './SourceRow';
 
 interface RowProps {
@@ -91,6 +91,6 @@ function RowCard({onPress, children}: RowCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: {marginBottom: spacing.sm, paddingVertical: spacing.sm},
+  card: {marginBottom: sizes.cardGap, paddingVertical: spacing.sm},
   texts: {padding: spacing.xs},
 });

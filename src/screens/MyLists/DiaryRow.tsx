@@ -44,7 +44,7 @@ export function DiaryRow({
 }
 
 const styles = StyleSheet.create({
-  container: {justifyContent: 'center', marginVertical: spacing.xs},
+  container: {justifyContent: 'center', marginVertical: sizes.cardGap / 2},
   rowWithAction: {paddingRight: sizes.touchTarget},
   marks: {alignItems: 'center', gap: spacing.xs},
   action: {position: 'absolute', right: 0},

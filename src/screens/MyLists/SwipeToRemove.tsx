@@ -12,7 +12,7 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {useLayout} from '../../hooks/useLayout';
 import {layout} from '../../styles/layout';
-import {colors, durations, radii, spacing} from '../../styles/theme';
+import {colors, durations, radii, sizes, spacing} from '../../styles/theme';
 
 const ACTIVATION_DISTANCE = 12;
 const REMOVAL_DISTANCE = 110;
@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
   clip: {overflow: 'hidden'},
   label: {
     position: 'absolute',
-    top: spacing.xs,
-    bottom: spacing.xs,
+    top: sizes.cardGap / 2,
+    bottom: sizes.cardGap / 2,
     left: '100%',
     width: '100%',
     marginLeft: spacing.sm,

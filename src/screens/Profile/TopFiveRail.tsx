@@ -7,11 +7,11 @@ import {useLayout} from '../../hooks/useLayout';
 import {useAppNavigation} from '../../navigation/routes';
 import {sizes, spacing} from '../../styles/theme';
 
-const NUMERAL_INSET = 32;
+const NUMERAL_INSET = 40;
 
 export function TopFiveRail({productions}: {productions: Card[]}) {
   const navigation = useAppNavigation();
-  const posterWidth = useLayout().isTablet ? 150 : 88;
+  const posterWidth = useLayout().isTablet ? 150 : 104;
   return (
     <ScrollView
       horizontal
@@ -35,12 +35,14 @@ export function TopFiveRail({productions}: {productions: Card[]}) {
               {index + 1}
             </AppText>
           </View>
-          <AppText variant="label" bold numberOfLines={2}>
-            {production.title}
-          </AppText>
-          <AppText variant="caption" color="secondary">
-            {production.versionLabel}
-          </AppText>
+          <View style={styles.titles}>
+            <AppText variant="label" bold numberOfLines={3}>
+              {production.title}
+            </AppText>
+            <AppText variant="caption" color="secondary">
+              {production.versionLabel}
+            </AppText>
+          </View>
         </Touchable>
       ))}
     </ScrollView>
@@ -52,17 +54,19 @@ const styles = StyleSheet.create({
   content: {
     alignItems: 'flex-start',
     paddingLeft: spacing.sm,
-    paddingRight: sizes.gutter,
+    paddingRight: NUMERAL_INSET,
   },
   item: {paddingLeft: NUMERAL_INSET},
   poster: {marginBottom: spacing.sm},
+  // Extends under the next numeral, so that fewer titles wrap.
+  titles: {marginRight: spacing.md - NUMERAL_INSET},
   numeral: {
     position: 'absolute',
     left: -NUMERAL_INSET,
-    bottom: -10,
-    width: 44,
+    bottom: -12,
+    width: 52,
     textAlign: 'center',
-    fontSize: 60,
-    lineHeight: 68,
+    fontSize: 68,
+    lineHeight: 76,
   },
 });

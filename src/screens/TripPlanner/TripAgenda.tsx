@@ -6,7 +6,7 @@ import {RefreshControl, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {useLayout} from '../../hooks/useLayout';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {spacing} from '../../styles/theme';
+import {sizes, spacing} from '../../styles/theme';
 import {
   ALL_DAYS_VIEW,
   listAgendaItems,
@@ -83,6 +83,6 @@ export function TripAgenda({trip}: {trip: Trip}) {
 
 const styles = StyleSheet.create({
   header: {gap: spacing.sm},
-  row: {paddingBottom: spacing.sm},
+  row: {paddingBottom: sizes.cardGap},
   footer: {paddingTop: spacing.sm},
 });
