@@ -16,7 +16,8 @@ import {SAMPLE_REVIEWS, type SampleReview} from './reviews';
 
 const SEEN_PERCENT = {homeMarket: 70, otherMarket: 35};
 const WATCHLIST_PERCENT = 50;
-const MAX_VISIT_AGE_HOURS = 90 * 24;
+/** Reviews are recent, so that the feed opens on some. */
+const MAX_AGE_HOURS = {review: 4 * 24, rating: 90 * 24};
 
 function pickFor(
   user: SampleUser,
@@ -63,12 +64,10 @@ function pickChangedAt(user: SampleUser, card: Card, now: number): string {
   const runHours = Math.floor(
     (runEnd - Date.parse(card.openingDate)) / HOUR_MS,
   );
-  const ageHours = pickFor(
-    user,
-    card,
-    'age',
-    Math.min(runHours, MAX_VISIT_AGE_HOURS),
-  );
+  const maxAgeHours = findReview(user, card)
+    ? MAX_AGE_HOURS.review
+    : MAX_AGE_HOURS.rating;
+  const ageHours = pickFor(user, card, 'age', Math.min(runHours, maxAgeHours));
   return new Date(runEnd - ageHours * HOUR_MS).toISOString();
 }
 
