@@ -44,7 +44,11 @@ export function parseCommand(args: string[]): Command | undefined {
     args,
     allowPositionals: true,
     options: {
-      'dry-run': {type: 'boolean'},
+      // Without `--` before it, npm takes this flag and passes it on as a variable.
+      'dry-run': {
+        type: 'boolean',
+        default: process.env.npm_config_dry_run === 'true',
+      },
       'date-order': {type: 'string'},
       language: {type: 'string', default: 'en'},
       output: {type: 'string'},
@@ -57,6 +61,10 @@ export function parseCommand(args: string[]): Command | undefined {
   const [name, argument] = positionals;
   if (!argument || positionals.length > 2) {
     throw new Error(`Expected a command and one argument.\n\n${USAGE}`);
+  }
+
+  if (values['dry-run'] && name !== 'import') {
+    throw new Error('--dry-run applies only to import.');
   }
 
   switch (name) {
@@ -77,9 +85,6 @@ export function parseCommand(args: string[]): Command | undefined {
     }
     case 'grant-editor':
     case 'revoke-editor': {
-      if (values['dry-run']) {
-        throw new Error('--dry-run applies only to import.');
-      }
       const role = name === 'grant-editor' ? 'editor' : 'user';
       return ({db}) => setUserRole(db, argument, role);
     }

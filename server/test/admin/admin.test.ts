@@ -42,7 +42,10 @@ describe('commands', () => {
     vi.spyOn(console, 'log').mockImplementation(() => {});
     vi.spyOn(console, 'error').mockImplementation(() => {});
   });
-  afterEach(() => vi.restoreAllMocks());
+  afterEach(() => {
+    vi.restoreAllMocks();
+    vi.unstubAllEnvs();
+  });
 
   test('grant-editor applies to a session that is already open', async () => {
     const user = await server.createUser();
@@ -70,6 +73,15 @@ describe('commands', () => {
     const path = await writeTemporaryFile('market,venue\nWE,Lyric');
 
     await runCommand('import', path, '--dry-run');
+
+    expect(await server.query('select from venues')).toEqual([]);
+  });
+
+  test('import stores nothing when npm has taken --dry-run as its own flag', async () => {
+    const path = await writeTemporaryFile('market,venue\nWE,Lyric');
+    vi.stubEnv('npm_config_dry_run', 'true');
+
+    await runCommand('import', path);
 
     expect(await server.query('select from venues')).toEqual([]);
   });
