@@ -5,7 +5,7 @@ import {
   SECOND_MS,
 } from '@bambalina/core/time/durations';
 
-export interface Quota {
+interface Quota {
   maxCount: number;
   windowMs: number;
 }

@@ -7,7 +7,7 @@ import {exitWithError} from './exitWithError';
 import {startWorker} from './jobs/worker';
 import {withTimeout} from './withTimeout';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   context: ServerContext;
   /** Finishes the requests and jobs in flight, then closes the database pool. */

@@ -8,7 +8,7 @@ export const SCORES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 export const MAX_REVIEW_LENGTH = 2000;
 export const MAX_VISIT_NOTE_LENGTH = 2000;
 
-export const scoreSchema = z
+const scoreSchema = z
   .number()
   .refine(
     score => SCORES.includes(score),

@@ -2,7 +2,7 @@ import type {Card} from '../catalogue/production';
 import {MINUTE_MS} from '../time/durations';
 
 export const GAP_MIN = 45;
-export const DEFAULT_RUNTIME_MIN = 180;
+const DEFAULT_RUNTIME_MIN = 180;
 
 /** The time that a performance takes from a plan, in epoch milliseconds. */
 export interface Interval {

@@ -2,14 +2,14 @@ import type {ProfileFields, UserChanges} from '@bambalina/core/accounts/fields';
 import type {CurrentUser} from '@bambalina/core/accounts/user';
 import {foldText} from '@bambalina/core/text/foldText';
 import type {Language} from '@bambalina/core/text/language';
-import {eq, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import type {ServerContext} from '../context';
 import type {Database, PooledDatabase} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';
-import {definePreparedQuery} from '../database/preparedQuery';
 import {runTransaction} from '../database/transaction';
 import {commonErrors} from '../http/errors';
 import {accountErrors} from './errors';
+import {lockUsers} from './lockUsers';
 import {publicUserJson} from './publicUser';
 import {accounts, users} from './tables';
 
@@ -94,35 +94,4 @@ export function updateUser(
       );
     return user;
   });
-}
-
-const lockUsersQuery = definePreparedQuery(db =>
-  db
-    .select({id: users.id})
-    .from(users)
-    .where(sql`${users.id} = any(${sql.placeholder('userIds')})`)
-    .orderBy(users.id)
-    .for('no key update')
-    .prepare('lock_users'),
-);
-
-/**
- * Locks the rows of the caller and `otherUserIds` in id order, which serializes
- * their writes. Throws 401 if the caller is gone, and 404 if another user is.
- */
-export async function lockUsers(
-  tx: Database,
-  callerId: string,
-  otherUserIds: string[] = [],
-): Promise<void> {
-  const rows = await lockUsersQuery(tx).execute({
-    userIds: [callerId, ...otherUserIds],
-  });
-  const lockedIds = new Set(rows.map(({id}) => id));
-  if (!lockedIds.has(callerId)) {
-    throw commonErrors.unauthorized();
-  }
-  if (!otherUserIds.every(id => lockedIds.has(id))) {
-    throw commonErrors.notFound();
-  }
 }

@@ -7,7 +7,7 @@ import type {RunDates} from '@bambalina/core/catalogue/status';
 import {addDaysToDate, getWeekday} from '@bambalina/core/time/localDate';
 import {getZonedDate, resolveLocalTime} from '../time/zonedTime';
 
-export interface ScheduleInRun extends RunDates {
+interface ScheduleInRun extends RunDates {
   market: Market;
   slots: ScheduleSlot[];
   startsOn: string;

@@ -1,5 +1,7 @@
 import {MARKET_TIMEZONES, type Market} from '@bambalina/core/catalogue/markets';
+import {sql, type Placeholder, type SQL} from 'drizzle-orm';
 import {getZonedDate} from '../time/zonedTime';
+import {productions, venues} from './tables';
 
 /** Today's date in each market. */
 export type MarketDates = Record<Market, string>;
@@ -10,4 +12,16 @@ export function getMarketDates(now: number): MarketDates {
     BWY: getZonedDate(now, MARKET_TIMEZONES.BWY),
     WE: getZonedDate(now, MARKET_TIMEZONES.WE),
   };
+}
+
+/** For a query on `venues`. `marketDates` is a value or a placeholder for one. */
+export function selectVenueDate(marketDates: MarketDates | Placeholder): SQL {
+  return sql`(${marketDates}::jsonb ->> ${venues.market}::text)::date`;
+}
+
+/** For a query that joins `productions` and `venues`. True unless the run has closed. */
+export function isCurrentProduction(
+  marketDates: MarketDates | Placeholder,
+): SQL<boolean> {
+  return sql`coalesce(${productions.closingDate} >= ${selectVenueDate(marketDates)}, true)`;
 }

@@ -12,11 +12,10 @@ import {
   toListingCard,
   type ListingCardRow,
 } from './listingCard';
-import {getMarketDates} from './marketDates';
+import {getMarketDates, isCurrentProduction} from './marketDates';
 import {productions, venues, works} from './tables';
 
-const venueDate = sql`(${sql.placeholder('marketDates')}::jsonb ->> ${venues.market}::text)::date`;
-const isCurrent = sql`coalesce(${productions.closingDate} >= ${venueDate}, true)`;
+const isCurrent = isCurrentProduction(sql.placeholder('marketDates'));
 
 const venueDetailJson = selectJsonObject({
   summary: venueSummaryJson,

@@ -1,6 +1,6 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import {eq, sql} from 'drizzle-orm';
-import {lockUsers} from '../accounts/users';
+import {lockUsers} from '../accounts/lockUsers';
 import {selectCard, toCard} from '../catalogue/card';
 import {getMarketDates} from '../catalogue/marketDates';
 import type {ServerContext} from '../context';
@@ -20,7 +20,7 @@ const topFiveQuery = definePreparedQuery(db =>
     .prepare('list_top_five'),
 );
 
-export async function listTopFive(
+async function listTopFive(
   db: Database,
   userId: string,
   now: number,

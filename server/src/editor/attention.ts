@@ -4,28 +4,24 @@ import type {
   CatalogueSummary,
 } from '@bambalina/core/editor/records';
 import {count, eq, sql, type SQL} from 'drizzle-orm';
-import {getMarketDates} from '../catalogue/marketDates';
+import {
+  getMarketDates,
+  isCurrentProduction,
+  selectVenueDate,
+} from '../catalogue/marketDates';
 import {performances, productions, venues, works} from '../catalogue/tables';
 import type {Database} from '../database/connection';
 import {getOnlyRow} from '../database/rows';
 
-// These conditions are for a query that joins `productions` and `venues`.
-
-function selectVenueToday(now: number): SQL<string> {
-  return sql`(${JSON.stringify(getMarketDates(now))}::jsonb ->> ${venues.market}::text)::date`;
-}
-
-export function isCurrentProduction(now: number): SQL<boolean> {
-  return sql`coalesce(${productions.closingDate} >= ${selectVenueToday(now)}, true)`;
-}
-
+/** For a query that joins `productions` and `venues`. */
 export function buildAttentionConditions(
   now: number,
 ): Record<AttentionReason, SQL<boolean>> {
-  const isCurrent = isCurrentProduction(now);
+  const marketDates = getMarketDates(now);
+  const isCurrent = isCurrentProduction(marketDates);
   return {
     noPerformances: sql`(${isCurrent}
-      and ${productions.openingDate} <= ${selectVenueToday(now)}
+      and ${productions.openingDate} <= ${selectVenueDate(marketDates)}
       and not exists (
         select from ${performances}
         where ${performances.productionId} = ${productions.id}
@@ -59,6 +55,6 @@ export async function getCatalogueSummary(
     })
     .from(productions)
     .innerJoin(venues, eq(venues.id, productions.venueId))
-    .where(isCurrentProduction(now));
+    .where(isCurrentProduction(getMarketDates(now)));
   return getOnlyRow(rows);
 }

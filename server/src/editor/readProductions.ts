@@ -8,13 +8,13 @@ import {idSchema} from '@bambalina/core/validation/scalars';
 import {and, eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {cardJson, toCard} from '../catalogue/card';
-import {getMarketDates} from '../catalogue/marketDates';
+import {getMarketDates, isCurrentProduction} from '../catalogue/marketDates';
 import {creditsJson} from '../catalogue/productionDetail';
 import {productions, venues, works} from '../catalogue/tables';
 import type {Database} from '../database/connection';
 import {selectJsonObject} from '../database/json';
 import {buildPage, decodeCursor} from '../http/cursor';
-import {buildAttentionConditions, isCurrentProduction} from './attention';
+import {buildAttentionConditions} from './attention';
 import {containsWords, foldedTextSchema, isSimilarName} from './nameFilters';
 import {requireRecord} from './recordChecks';
 
@@ -25,7 +25,7 @@ function selectProductions(db: Database, now: number) {
   return db
     .select({
       card: cardJson,
-      isCurrent: isCurrentProduction(now),
+      isCurrent: isCurrentProduction(getMarketDates(now)),
       foldedTitle: productions.foldedTitle,
       workId: productions.workId,
       venueId: productions.venueId,
@@ -61,7 +61,7 @@ export async function listProductions(
   now: number,
 ): Promise<Page<ProductionRecord>> {
   const {market, workId, venueId, attention, limit} = query;
-  const sortColumns = sql`not ${isCurrentProduction(now)}, ${productions.foldedTitle}, ${productions.id}`;
+  const sortColumns = sql`not ${isCurrentProduction(getMarketDates(now))}, ${productions.foldedTitle}, ${productions.id}`;
   const sortKey = decodeCursor(query.cursor, sortKeySchema);
   const rows = await selectProductions(db, now)
     .where(

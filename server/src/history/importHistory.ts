@@ -1,7 +1,7 @@
 import {mergeImport} from '@bambalina/core/history/mergeImport';
 import {isNewRow} from '@bambalina/core/history/preview';
 import type {HistoryImportResult} from '@bambalina/core/history/routes';
-import {lockUsers} from '../accounts/users';
+import {lockUsers} from '../accounts/lockUsers';
 import type {ServerContext} from '../context';
 import {runTransaction} from '../database/transaction';
 import {iterateInSlices} from '../spreadsheets/table/iterateInSlices';

@@ -19,7 +19,7 @@ export interface Addition {
   rows: HistoryRow[];
 }
 
-export interface HistoryPlan {
+interface HistoryPlan {
   /** Every row, in the file's order. */
   matches: RowMatch[];
   /** In production id order, which is the lock order. */

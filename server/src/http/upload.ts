@@ -18,7 +18,7 @@ export const uploadErrors = {
   }),
 };
 
-export interface UploadedFile {
+interface UploadedFile {
   name: string;
   bytes: Buffer;
   /** The field `options`, parsed from JSON and not yet validated. */

@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
+import {lockUsers} from '../accounts/lockUsers';
 import {users} from '../accounts/tables';
-import {lockUsers} from '../accounts/users';
 import type {PooledDatabase} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';
 import {getOnlyRow} from '../database/rows';

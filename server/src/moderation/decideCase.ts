@@ -1,6 +1,6 @@
 import type {Decision} from '@bambalina/core/moderation/report';
 import {and, eq, or} from 'drizzle-orm';
-import {lockUsers} from '../accounts/users';
+import {lockUsers} from '../accounts/lockUsers';
 import type {ServerContext} from '../context';
 import {runTransaction} from '../database/transaction';
 import {commonErrors} from '../http/errors';

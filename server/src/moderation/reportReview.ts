@@ -1,14 +1,14 @@
 import {HIDING_REPORT_COUNT} from '@bambalina/core/moderation/report';
 import {and, eq, not} from 'drizzle-orm';
-import {lockUsers} from '../accounts/users';
+import {lockUsers} from '../accounts/lockUsers';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {runTransaction} from '../database/transaction';
 import {logEntries} from '../diary/tables';
 import {consumeQuota} from '../quotas/quotas';
+import {assertNotSuspended} from '../social/assertNotSuspended';
 import {socialErrors} from '../social/errors';
 import {isBlockedBetween} from '../social/relationships';
-import {assertNotSuspended} from '../social/suspension';
 import {isReportOpen, matchesCase, updateCase, type CaseKey} from './cases';
 import {moderationErrors} from './errors';
 import {moderationCases, reports} from './tables';

@@ -1,6 +1,6 @@
 import type {PushToken} from '@bambalina/core/notifications/routes';
 import {eq} from 'drizzle-orm';
-import {lockUsers} from '../accounts/users';
+import {lockUsers} from '../accounts/lockUsers';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';

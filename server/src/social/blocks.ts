@@ -1,5 +1,5 @@
 import {and, eq} from 'drizzle-orm';
-import {lockUsers} from '../accounts/users';
+import {lockUsers} from '../accounts/lockUsers';
 import type {ServerContext} from '../context';
 import {runTransaction} from '../database/transaction';
 import {socialErrors} from './errors';

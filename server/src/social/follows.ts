@@ -1,16 +1,16 @@
 import type {FollowState} from '@bambalina/core/social/profile';
 import {and, eq} from 'drizzle-orm';
+import {lockUsers} from '../accounts/lockUsers';
 import {users} from '../accounts/tables';
-import {lockUsers} from '../accounts/users';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {getOnlyRow} from '../database/rows';
 import {runTransaction} from '../database/transaction';
 import {createNotification} from '../notifications/createNotification';
 import {consumeQuota} from '../quotas/quotas';
+import {assertNotSuspended} from './assertNotSuspended';
 import {socialErrors} from './errors';
 import {isBlockedBetween} from './relationships';
-import {assertNotSuspended} from './suspension';
 import {follows} from './tables';
 
 export async function followUser(

@@ -1,7 +1,7 @@
 import type {LikeState} from '@bambalina/core/social/review';
 import {and, eq, sql} from 'drizzle-orm';
+import {lockUsers} from '../accounts/lockUsers';
 import type {SessionUser} from '../accounts/sessions';
-import {lockUsers} from '../accounts/users';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {definePreparedQuery} from '../database/preparedQuery';
@@ -9,9 +9,9 @@ import {runTransaction} from '../database/transaction';
 import {logEntries} from '../diary/tables';
 import {createNotification} from '../notifications/createNotification';
 import {consumeQuota} from '../quotas/quotas';
+import {assertNotSuspended} from './assertNotSuspended';
 import {socialErrors} from './errors';
 import {getViewerParams, isReadableReview} from './review';
-import {assertNotSuspended} from './suspension';
 import {reviewLikes} from './tables';
 
 const likeTargetQuery = definePreparedQuery(db =>

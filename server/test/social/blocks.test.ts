@@ -82,11 +82,14 @@ test('a block leaves the average unchanged', async () => {
   ).toMatchObject({averageRating: 7, ratingCount: 2});
 });
 
-test('only the blocker is told of the block', async () => {
+test('the blocker is told of the block', async () => {
   expect(getIds(await fetchAllItems(blocker, '/me/blocks'))).toEqual([
     blocked.id,
   ]);
   expect((await blocker.get(`/users/${blocked.id}`)).body.blocked).toBe(true);
+});
+
+test('the blocked user is not told of the block', async () => {
   expect(await fetchAllItems(blocked, '/me/blocks')).toEqual([]);
   expect((await blocked.get(`/users/${blocker.id}`)).body.blocked).toBe(false);
 });

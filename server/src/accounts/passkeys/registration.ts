@@ -18,8 +18,9 @@ import {getOnlyRow} from '../../database/rows';
 import {runTransaction} from '../../database/transaction';
 import type {Settings} from '../../settings';
 import {accountErrors} from '../errors';
+import {lockUsers} from '../lockUsers';
 import {passkeys} from '../tables';
-import {getCurrentUser, lockUsers} from '../users';
+import {getCurrentUser} from '../users';
 import {
   CHALLENGE_LIFETIME_MS,
   consumeChallenge,
