@@ -321,13 +321,13 @@ CREATE INDEX "productions_by_work" ON "productions" USING btree ("work_id");--> 
 CREATE INDEX "productions_by_venue" ON "productions" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "productions_by_closing_date" ON "productions" USING btree ("closing_date");--> statement-breakpoint
 CREATE INDEX "productions_by_poster" ON "productions" USING btree ("poster_image_id");--> statement-breakpoint
-CREATE INDEX "productions_search" ON "productions" USING gin ("folded_title" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "productions_search" ON "productions" USING gin ("folded_title" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "schedules_by_production" ON "schedules" USING btree ("production_id");--> statement-breakpoint
 CREATE INDEX "search_terms_by_word" ON "search_terms" USING btree ("word" text_pattern_ops,"production_id","credit_position","closing_date","folded_text");--> statement-breakpoint
 CREATE INDEX "search_terms_of_venues" ON "search_terms" USING btree ("word" text_pattern_ops,"venue_id") WHERE "search_terms"."venue_id" is not null;--> statement-breakpoint
 CREATE INDEX "search_terms_by_production" ON "search_terms" USING btree ("production_id");--> statement-breakpoint
-CREATE INDEX "venues_search" ON "venues" USING gin ("folded_name" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
-CREATE INDEX "works_search" ON "works" USING gin ("folded_title" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "venues_search" ON "venues" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "works_search" ON "works" USING gin ("folded_title" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "diary_clocks_by_production" ON "diary_clocks" USING btree ("production_id");--> statement-breakpoint
 CREATE INDEX "log_entries_by_production" ON "log_entries" USING btree ("production_id","user_id");--> statement-breakpoint
 CREATE INDEX "log_entries_seen_order" ON "log_entries" USING btree ("user_id",coalesce("seen_on", '-infinity'),"id");--> statement-breakpoint

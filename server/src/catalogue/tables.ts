@@ -36,11 +36,8 @@ export const productionStatus = pgEnum(
   PRODUCTION_STATUSES,
 );
 
-/** With `fastupdate`, every search after an import scans a long pending list until a vacuum. */
 function createSearchIndex(name: string, foldedColumn: ExtraConfigColumn) {
-  return index(name)
-    .using('gin', foldedColumn.op('gin_trgm_ops'))
-    .with({fastupdate: 'off'});
+  return index(name).using('gin', foldedColumn.op('gin_trgm_ops'));
 }
 
 // Each folded* column stores `foldText` of the column above it.

@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {venues, works} from '../../catalogue/tables';
 import type {Database} from '../../database/connection';
 import {splitIntoBatches} from '../../database/rows';
@@ -15,6 +16,17 @@ function listWrites<Planned extends PlannedRecord<unknown>>(
     ...records.filter(record => getAction(record) === 'created'),
     ...records.filter(record => getAction(record) === 'changed'),
   ];
+}
+
+/**
+ * Searches scan a GIN index's whole pending list until a vacuum merges it. Turning
+ * the list off (`fastupdate`) instead makes the inserts several times slower.
+ */
+async function mergePendingIndexEntries(tx: Database): Promise<void> {
+  await tx.execute(sql`select
+    gin_clean_pending_list('venues_search'),
+    gin_clean_pending_list('works_search'),
+    gin_clean_pending_list('productions_search')`);
 }
 
 /** Writes only the records that are new or differ. */
@@ -42,4 +54,5 @@ export async function writePlan(
       `Writing productions: ${writtenCount} of ${productionWrites.length}`,
     );
   }
+  await mergePendingIndexEntries(tx);
 }
