@@ -152,6 +152,17 @@ test.describe('with a planned trip', () => {
     await expect(getPerformance(page, 'Hamlet', '18:00')).toBeVisible();
   });
 
+  test('the trip stays reachable once Want to see is empty', async ({page}) => {
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Remove Hamlet').click();
+    await getButton(page, 'Remove Medea').click();
+    await getButton(page, 'Remove Medea').waitFor({state: 'hidden'});
+
+    await getButton(page, 'Plan a trip').click();
+
+    await expect(getPerformance(page, 'Medea', '20:30')).toBeVisible();
+  });
+
   test('signing out removes the trip from the phone', async ({
     page,
     server,
