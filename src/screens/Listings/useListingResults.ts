@@ -1,14 +1,15 @@
 import type {Listing} from '@bambalina/core/catalogue/listing';
 import {createListingFilter} from '@bambalina/core/catalogue/listingFilter';
 import {sortListing} from '@bambalina/core/catalogue/listingSort';
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useNow} from '../../hooks/useNow';
 import {useFilterState} from './useFilters';
 
 export function useListingResults({items, utcOffsets}: Listing) {
-  // Deferred, so that a tapped chip paints before the new posters render.
-  const filters = useDeferredValue(useFilterState(state => state.filters));
-  const sort = useDeferredValue(useFilterState(state => state.sort));
+  // Not deferred: FlashList updates its row indexes while it renders, so an
+  // interrupted render leaves indexes that the old data does not have.
+  const filters = useFilterState(state => state.filters);
+  const sort = useFilterState(state => state.sort);
   const now = useNow();
   return useMemo(() => {
     const {today, matchesCard, findNextStartTime} = createListingFilter(
