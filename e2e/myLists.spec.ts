@@ -39,6 +39,21 @@ test('acceptance check 1: Want to see puts a production in My lists', async ({
   await expect(getRows(page, 'Hamlet')).toBeVisible();
 });
 
+test('a list shows a change made on the screen above it', async ({
+  page,
+  server,
+}) => {
+  await user.put(`/watchlist/${hamlet.id}`);
+  await signIn(page, server, user, '/MyLists');
+  await getRows(page, 'Hamlet').click();
+
+  await getButton(page, 'Want to see').click();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', {name: 'My lists'})).toBeVisible();
+  await expect(getRows(page, 'Hamlet')).toBeHidden();
+});
+
 test('a swipe removes a saved production, and Undo restores it', async ({
   page,
   server,

@@ -1,11 +1,13 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import type {DiaryChange} from '@bambalina/core/diary/change';
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {
   createContext,
+  use,
   useCallback,
-  useContext,
   useMemo,
+  useState,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
@@ -52,13 +54,22 @@ export function DiaryProvider({children}: {children: ReactNode}) {
   return <DiaryContext value={diary}>{children}</DiaryContext>;
 }
 
-/** Empty for a guest. */
+/**
+ * Empty for a guest. A covered screen keeps its last diary until it regains
+ * focus, so that sorting its lists never delays a tap on the screen above.
+ */
 export function useDiary(): Diary {
-  return useContext(DiaryContext);
+  const isFocused = useIsFocused();
+  const [lastDiary, setLastDiary] = useState<Diary>();
+  const diary = isFocused || !lastDiary ? use(DiaryContext) : lastDiary;
+  if (diary !== lastDiary) {
+    setLastDiary(diary);
+  }
+  return diary;
 }
 
 export function useDiaryItem(productionId: string): DiaryItem | undefined {
-  return useDiary().get(productionId);
+  return use(DiaryContext).get(productionId);
 }
 
 /** The user's log entries, in no particular order. */
