@@ -37,6 +37,13 @@ body,
   scrollbar-width: none;
 }
 
+/* On a phone, a covered screen keeps its size. React Navigation's `display: none`
+   would make its list measure empty rows and render hundreds of them. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #dev-panel {
   display: none;
 }
