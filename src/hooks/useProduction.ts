@@ -4,6 +4,7 @@ import {
 } from '@bambalina/core/catalogue/production';
 import {getMonth} from '@bambalina/core/time/month';
 import {queryOptions, useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
 import type {ApiClient} from '../services/apiClient';
 import {findCachedCard} from '../services/cachedCards';
 import {catalogueKeys} from '../services/queryKeys';
@@ -16,27 +17,28 @@ import {useServices} from './useServices';
  */
 export function useProduction(productionId: string) {
   const {api, persisters, queryClient} = useServices();
-  const diaryItem = useDiaryItem(productionId);
-  const query = useQuery<ProductionDetail>({
+  const diaryCard = useDiaryItem(productionId)?.production;
+  const {
+    data: fetchedDetail,
+    error,
+    refetch,
+  } = useQuery<ProductionDetail>({
     queryKey: catalogueKeys.production(productionId),
     queryFn: () => api.call('getProduction', {params: {id: productionId}}),
     persister: persisters.recent.persisterFn,
     staleTime: 0,
   });
-  const cached = query.data
-    ? undefined
-    : findCachedCard(queryClient, productionId);
-  const data = query.data ?? diaryItem?.production ?? cached?.card;
-  const detail = data && hasDetail(data) ? data : undefined;
-  return {
-    data,
-    detail,
-    upcoming: detail
+  return useMemo(() => {
+    const cached = fetchedDetail
+      ? undefined
+      : findCachedCard(queryClient, productionId);
+    const data = fetchedDetail ?? diaryCard ?? cached?.card;
+    const detail = data && hasDetail(data) ? data : undefined;
+    const upcoming = detail
       ? {startTimes: detail.upcomingStartTimes, utcOffsets: detail.utcOffsets}
-      : cached?.upcoming,
-    error: query.error,
-    refetch: query.refetch,
-  };
+      : cached?.upcoming;
+    return {data, detail, upcoming, error, refetch};
+  }, [fetchedDetail, diaryCard, queryClient, productionId, error, refetch]);
 }
 
 export type ProductionQuery = ReturnType<typeof useProduction>;

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import type {DisplayedEntry} from '../../services/displayedEntry';
 import {layout} from '../../styles/layout';
@@ -10,7 +11,10 @@ interface ReviewCardProps {
   excerptLength?: number;
 }
 
-export function ReviewCard({entry, excerptLength}: ReviewCardProps) {
+export const ReviewCard = memo(function ReviewCard({
+  entry,
+  excerptLength,
+}: ReviewCardProps) {
   return (
     <View role="article" style={layout.listCard}>
       <EntryByline entry={entry} />
@@ -18,4 +22,4 @@ export function ReviewCard({entry, excerptLength}: ReviewCardProps) {
       <ReviewActions entry={entry} />
     </View>
   );
-}
+});

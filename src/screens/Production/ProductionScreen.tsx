@@ -5,16 +5,8 @@ import {ScrollContent} from '../../components/ScrollContent';
 import {useProduction} from '../../hooks/useProduction';
 import {useScrollThreshold} from '../../hooks/useScrollThreshold';
 import type {ScreenProps} from '../../navigation/routes';
-import {BuyTicketsButton} from './BuyTicketsButton';
-import {Credits} from './Credits';
-import {FriendsWhoSaw} from './FriendsWhoSaw';
-import {OtherVersions} from './OtherVersions';
-import {PerformancesSection} from './PerformancesSection';
-import {ProductionActions} from './ProductionActions';
 import {ProductionHeader} from './ProductionHeader';
-import {ProductionHero} from './ProductionHero';
-import {ReviewsSection} from './ReviewsSection';
-import {Synopsis} from './Synopsis';
+import {ProductionSections} from './ProductionSections';
 import {useCurrentCard} from './useCurrentCard';
 
 const TITLE_OFFSET = 360;
@@ -23,7 +15,6 @@ export function ProductionScreen({route}: ScreenProps<'Production'>) {
   const {productionId} = route.params;
   const query = useProduction(productionId);
   const card = useCurrentCard(query);
-  const {detail, upcoming} = query;
   const {isPastThreshold, scrollProps} = useScrollThreshold(TITLE_OFFSET);
   return (
     <Screen
@@ -34,27 +25,7 @@ export function ProductionScreen({route}: ScreenProps<'Production'>) {
       <QueryBoundary query={{...query, data: card}}>
         {production => (
           <ScrollContent key={productionId} {...scrollProps}>
-            <ProductionHero production={production} detail={detail} />
-            {production.status !== 'closed' && (
-              <BuyTicketsButton query={query} />
-            )}
-            <ProductionActions production={production} />
-            <FriendsWhoSaw productionId={productionId} />
-            <QueryBoundary
-              query={{...query, data: detail}}
-              skeleton="card"
-              isInline>
-              {({synopsis}) =>
-                synopsis !== null && <Synopsis text={synopsis} />
-              }
-            </QueryBoundary>
-            <PerformancesSection production={production} upcoming={upcoming} />
-            {detail && <Credits credits={detail.credits} />}
-            <OtherVersions productionId={productionId} />
-            <ReviewsSection
-              productionId={productionId}
-              reviewCount={detail?.reviewCount}
-            />
+            <ProductionSections production={production} query={query} />
           </ScrollContent>
         )}
       </QueryBoundary>
