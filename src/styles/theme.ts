@@ -75,6 +75,8 @@ export const sizes = {
   button: 52,
   /** Bottom padding that keeps a tab's list clear of the floating tab bar. */
   tabBarClearance: 120,
+  /** How far a list renders beyond the screen. Each extra row delays a filter's result. */
+  listDrawDistance: 200,
   columnMaxWidth: 680,
   sheetMaxWidth: 520,
   tabletMinSide: 600,

@@ -55,6 +55,7 @@ export function ListingGrid({listing, refetch}: ListingGridProps) {
       ref={listRef}
       data={items}
       numColumns={columnCount}
+      drawDistance={sizes.listDrawDistance}
       keyExtractor={({production}) => production.id}
       renderItem={renderItem}
       ListHeaderComponent={

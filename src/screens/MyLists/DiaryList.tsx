@@ -9,7 +9,10 @@ import {RefreshControl} from 'react-native';
 import {useDiaryQuery} from '../../hooks/useDiary';
 import {useLayout} from '../../hooks/useLayout';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {spacing} from '../../styles/theme';
+import {sizes, spacing} from '../../styles/theme';
+
+// A segment fills the screen in one layout pass, instead of two rows a pass.
+const OVERRIDE_PROPS = {initialDrawBatchSize: 8};
 
 export function DiaryList<Item>(listProps: FlashListProps<Item>) {
   const {tabBottomPadding, columnPadding} = useLayout();
@@ -20,6 +23,8 @@ export function DiaryList<Item>(listProps: FlashListProps<Item>) {
     <FlashList
       {...listProps}
       ref={listRef}
+      drawDistance={sizes.listDrawDistance}
+      overrideProps={OVERRIDE_PROPS}
       refreshControl={<RefreshControl {...refreshProps} />}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={{
