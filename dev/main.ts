@@ -81,6 +81,7 @@ async function main(): Promise<void> {
   console.log(`Bambalina is running with sample content.
 
   Preview   ${settings.PUBLIC_URL}
+  Panel     ${settings.PUBLIC_URL}/#dev-panel
   API       ${server.url}
   Inbox     ${settings.PUBLIC_URL}${INBOX_PATH}
   Database  ${hidePassword(databaseUrl)}

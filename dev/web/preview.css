@@ -46,6 +46,50 @@ body,
 
 #dev-panel {
   display: none;
+  overflow-y: auto;
+  color: #ffffffb8;
+  font:
+    13px/18px Inter-Regular,
+    sans-serif;
+}
+
+/* A narrow window opens the panel by its URL fragment. */
+#dev-panel:target {
+  display: block;
+  position: fixed;
+  inset: 0;
+  width: auto;
+  padding: 0 16px;
+  background: #0d0d16;
+}
+
+#dev-panel h2 {
+  margin: 20px 0 6px;
+  color: #fff;
+  font:
+    16px/22px Inter-SemiBold,
+    sans-serif;
+}
+
+#dev-panel ul {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+#dev-panel li {
+  margin-bottom: 6px;
+  padding: 8px 12px;
+  border-radius: 12px;
+  background: #ffffff14;
+}
+
+#dev-panel strong {
+  display: block;
+  color: #fff;
+  font:
+    14px/20px Inter-SemiBold,
+    sans-serif;
 }
 
 /* On a wide desktop window, the app is a phone-width column beside the panel. */
@@ -72,39 +116,5 @@ body,
     bottom: 0;
     left: calc(100% + 24px);
     width: 272px;
-    overflow-y: auto;
-    color: #ffffffb8;
-    font:
-      13px/18px Inter-Regular,
-      sans-serif;
-  }
-
-  #dev-panel h2 {
-    margin: 20px 0 6px;
-    color: #fff;
-    font:
-      16px/22px Inter-SemiBold,
-      sans-serif;
-  }
-
-  #dev-panel ul {
-    margin: 0;
-    padding: 0;
-    list-style: none;
-  }
-
-  #dev-panel li {
-    margin-bottom: 6px;
-    padding: 8px 12px;
-    border-radius: 12px;
-    background: #ffffff14;
-  }
-
-  #dev-panel strong {
-    display: block;
-    color: #fff;
-    font:
-      14px/20px Inter-SemiBold,
-      sans-serif;
   }
 }
