@@ -33,7 +33,12 @@ export function EmptyState({art, ghost, message, action}: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', padding: sizes.gutter},
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: sizes.gutter,
+  },
   message: {maxWidth: 320, marginVertical: spacing.md},
   action: {minWidth: 200},
 });

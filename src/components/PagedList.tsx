@@ -62,6 +62,7 @@ export function PagedList<Item extends {id: string}>({
           maintainVisibleContentPosition={{disabled: true}}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
+            flexGrow: 1,
             paddingTop: spacing.sm,
             paddingHorizontal: columnPadding,
             paddingBottom: tabBottomPadding,

@@ -26,7 +26,7 @@ export const listings = defineStrings({
     noDates: 'No dates announced',
     emptyGhost: 'Dark',
     noMatches: 'No shows match these filters',
-    emptyMarket: 'No {{market}} shows are listed right now',
+    emptyMarket: 'No {{market}} shows are listed right now.',
     refresh: 'Refresh',
   },
   es: {
@@ -54,7 +54,7 @@ export const listings = defineStrings({
     noDates: 'Sin fechas anunciadas',
     emptyGhost: 'A oscuras',
     noMatches: 'Ninguna obra coincide con estos filtros',
-    emptyMarket: 'Por ahora no hay obras en la cartelera de {{market}}',
+    emptyMarket: 'Por ahora no hay obras en la cartelera de {{market}}.',
     refresh: 'Actualizar',
   },
 });

@@ -3,7 +3,7 @@ import {defineStrings} from '../defineStrings';
 export const lists = defineStrings({
   en: {
     segments: {watchlist: 'Want to see', seen: 'Seen', ranking: 'Ranking'},
-    guestGhost: 'Your seat',
+    guestGhost: 'Your diary',
     guest: 'Sign in to save shows and keep a diary of everything you see.',
     browse: 'Browse listings',
     filters: {
@@ -49,7 +49,7 @@ export const lists = defineStrings({
   },
   es: {
     segments: {watchlist: 'Quiero ver', seen: 'Vistas', ranking: 'Ranking'},
-    guestGhost: 'Tu butaca',
+    guestGhost: 'Tu diario',
     guest:
       'Iniciá sesión para guardar obras y llevar un diario de todo lo que ves.',
     browse: 'Ver la cartelera',

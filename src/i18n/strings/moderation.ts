@@ -23,9 +23,9 @@ export const moderation = defineStrings({
       segments: {open: 'Open', decided: 'Decided', suspended: 'Suspended'},
       ghost: 'All quiet',
       empty: {
-        open: 'No reports are waiting',
-        decided: 'Reports you have decided appear here',
-        suspended: 'No account is suspended',
+        open: 'No reports are waiting.',
+        decided: 'Reports you have decided appear here.',
+        suspended: 'No account is suspended.',
       },
       state: {
         open: {
@@ -84,9 +84,9 @@ export const moderation = defineStrings({
       },
       ghost: 'En calma',
       empty: {
-        open: 'No hay denuncias pendientes',
-        decided: 'Acá aparecen las denuncias resueltas',
-        suspended: 'No hay cuentas suspendidas',
+        open: 'No hay denuncias pendientes.',
+        decided: 'Acá aparecen las denuncias resueltas.',
+        suspended: 'No hay cuentas suspendidas.',
       },
       state: {
         open: {

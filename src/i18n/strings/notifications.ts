@@ -11,9 +11,9 @@ export const notifications = defineStrings({
     likeOfRemovedReview: '{{name}} liked a review of yours',
     reviewGone: 'That review is no longer available.',
     ghost: 'Applause',
-    empty: 'New followers and likes on your reviews appear here',
+    empty: 'New followers and likes on your reviews appear here.',
     findPeople: 'Find people',
-    guest: 'Sign in to see who follows you and likes your reviews',
+    guest: 'Sign in to see who follows you and likes your reviews.',
     channelName: 'Follows and likes',
     permission: {
       undetermined: {
@@ -37,10 +37,10 @@ export const notifications = defineStrings({
     likeOfRemovedReview: 'A {{name}} le gustó una reseña tuya',
     reviewGone: 'Esa reseña ya no está disponible.',
     ghost: 'Aplausos',
-    empty: 'Acá vas a ver quién te sigue y a quién le gustan tus reseñas',
+    empty: 'Acá vas a ver quién te sigue y a quién le gustan tus reseñas.',
     findPeople: 'Buscar personas',
     guest:
-      'Iniciá sesión para ver quién te sigue y a quién le gustan tus reseñas',
+      'Iniciá sesión para ver quién te sigue y a quién le gustan tus reseñas.',
     channelName: 'Seguidores y me gusta',
     permission: {
       undetermined: {

@@ -5,7 +5,7 @@ export const search = defineStrings({
     field: 'Shows, venues and artists',
     promptGhost: 'Discover',
     prompt:
-      'Find any show, past or present, by its title, its venue or who made it',
+      'Find any show, past or present, by its title, its venue or who made it.',
     productions: 'Shows',
     venues: 'Venues',
     emptyGhost: 'No match',
@@ -15,7 +15,7 @@ export const search = defineStrings({
     field: 'Obras, teatros y artistas',
     promptGhost: 'Descubrí',
     prompt:
-      'Encontrá cualquier obra, de ayer o de hoy, por su título, su teatro o sus artistas',
+      'Encontrá cualquier obra, de ayer o de hoy, por su título, su teatro o sus artistas.',
     productions: 'Obras',
     venues: 'Teatros',
     emptyGhost: 'Nada',

@@ -5,7 +5,7 @@ export const signIn = defineStrings({
     title: 'Sign in',
     ghost: 'Welcome',
     intro:
-      'Save shows, rate them and follow your friends. There is no password: we e-mail you a code.',
+      'Save shows, rate them and follow your friends. There is no password: we send you a code.',
     email: 'E-mail',
     sendCode: 'Send code',
     codeTitle: 'Check your e-mail',

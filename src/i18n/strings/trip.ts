@@ -5,7 +5,7 @@ export const trip = defineStrings({
     title: 'Plan a trip',
     ghost: 'On tour',
     noSavedShows:
-      'Add some {{market}} shows to Want to see, and we’ll fit them into your trip',
+      'Add some {{market}} shows to Want to see, and we’ll fit them into your trip.',
     browse: 'Browse listings',
     savedCount_one: 'You want to see {{count}} show here.',
     savedCount_other: 'You want to see {{count}} shows here.',
@@ -79,7 +79,7 @@ export const trip = defineStrings({
     title: 'Planear un viaje',
     ghost: 'De gira',
     noSavedShows:
-      'Sumá obras de {{market}} a Quiero ver y las acomodamos en tu viaje',
+      'Sumá obras de {{market}} a Quiero ver y las acomodamos en tu viaje.',
     browse: 'Ver la cartelera',
     savedCount_one: 'Querés ver {{count}} obra acá.',
     savedCount_other: 'Querés ver {{count}} obras acá.',

@@ -28,6 +28,7 @@ export function DiaryList<Item>(listProps: FlashListProps<Item>) {
       refreshControl={<RefreshControl {...refreshProps} />}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={{
+        flexGrow: 1,
         paddingTop: spacing.sm,
         paddingHorizontal: columnPadding,
         paddingBottom: tabBottomPadding,

@@ -23,7 +23,7 @@ export function MyListsScreen({
         />
       ) : (
         <SignInPrompt
-          art="seat"
+          art="ticket"
           ghost={t('lists.guestGhost')}
           message={t('lists.guest')}
         />
