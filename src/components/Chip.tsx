@@ -55,7 +55,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  target: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   pill: {
     ...glass,
     flexDirection: 'row',

@@ -22,8 +22,8 @@ export function Field({
 }: FieldProps & {children: ReactNode}) {
   return (
     <View style={styles.field}>
-      <View style={layout.row}>
-        <AppText variant="label" color="secondary" style={layout.fill}>
+      <View style={[layout.row, styles.header]}>
+        <AppText variant="label" color="secondary" style={styles.label}>
           {label}
         </AppText>
         {labelAccessory}
@@ -41,4 +41,6 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: {gap: 6},
+  header: {flexWrap: 'wrap', rowGap: 0},
+  label: {flexGrow: 1, flexShrink: 1},
 });

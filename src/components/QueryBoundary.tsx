@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDescribeError} from '../hooks/useDescribeError';
 import {OfflineError} from '../services/apiErrors';
 import {layout} from '../styles/layout';
-import {spacing} from '../styles/theme';
+import {sizes, spacing} from '../styles/theme';
 import {EmptyScreen} from './EmptyScreen';
 import {RetryNotice} from './RetryNotice';
 import {Skeleton, type SkeletonShape} from './Skeleton';
@@ -30,7 +30,11 @@ export function QueryBoundary<Data>({
   }
   if (!error) {
     return (
-      <View style={!isInline && [layout.gutter, styles.placeholder]}>
+      <View
+        style={[
+          !isInline && [layout.gutter, styles.placeholder],
+          skeleton !== 'grid' && styles.column,
+        ]}>
         <Skeleton shape={skeleton} />
       </View>
     );
@@ -62,4 +66,5 @@ function FailedState({error, onRetry}: {error: unknown; onRetry: () => void}) {
 
 const styles = StyleSheet.create({
   placeholder: {flex: 1, paddingTop: spacing.sm, overflow: 'hidden'},
+  column: {alignSelf: 'center', width: '100%', maxWidth: sizes.columnMaxWidth},
 });

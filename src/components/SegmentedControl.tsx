@@ -1,6 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
-import {colors, durations, glass, radii, sizes, spacing} from '../styles/theme';
+import {
+  colors,
+  durations,
+  glass,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../styles/theme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -45,7 +53,8 @@ export function SegmentedControl<Value>({
             variant="label"
             color={index === selectedIndex ? 'primary' : 'secondary'}
             bold
-            centered>
+            centered
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {option.label}
           </AppText>
         </Touchable>
@@ -68,7 +77,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget + 2,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
   },
 });

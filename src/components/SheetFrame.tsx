@@ -12,7 +12,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDevice} from '../device/DeviceContext';
 import {useLayout} from '../hooks/useLayout';
 import {layout} from '../styles/layout';
-import {colors, durations, glass, radii, sizes, spacing} from '../styles/theme';
+import {
+  colors,
+  durations,
+  glass,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../styles/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -72,7 +80,11 @@ export function SheetFrame({
           !isMotionReduced && SLIDE_IN,
         ]}>
         <View style={[styles.surface, layout.row, styles.titlePill]}>
-          <AppText role="heading" variant="section" style={layout.fill}>
+          <AppText
+            role="heading"
+            variant="section"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={layout.fill}>
             {title}
           </AppText>
           <IconButton
@@ -121,5 +133,5 @@ const styles = StyleSheet.create({
   titlePill: {padding: spacing.sm, paddingLeft: 20},
   body: {flexShrink: 1, overflow: 'hidden'},
   content: {gap: spacing.md, padding: spacing.md},
-  footer: {gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs},
+  footer: {gap: spacing.xs, padding: spacing.md, paddingTop: spacing.sm},
 });

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../navigation/routes';
 import {layout} from '../styles/layout';
-import {sizes} from '../styles/theme';
+import {MAX_COMPACT_FONT_SCALE, sizes} from '../styles/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -29,6 +29,7 @@ export function StackHeader({title, action}: StackHeaderProps) {
             role="heading"
             variant="heading"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={layout.shrink}>
             {title}
           </AppText>

@@ -1,5 +1,6 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import {StyleSheet, View} from 'react-native';
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {layout} from '../styles/layout';
 import {radii, textColors} from '../styles/theme';
 import {AppText} from './AppText';
@@ -9,12 +10,13 @@ const DOT_SIZE = 2;
 
 /** One line when both fit. Otherwise the venue wraps whole, and its dot is clipped. */
 export function VersionAndVenue({production}: {production: Card}) {
+  const lineCount = useHasLargeText() ? 2 : 1;
   return (
     <View style={styles.lines}>
       <AppText
         variant="caption"
         color="secondary"
-        numberOfLines={1}
+        numberOfLines={lineCount}
         style={layout.shrink}>
         {production.versionLabel}
       </AppText>

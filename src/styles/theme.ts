@@ -117,6 +117,9 @@ export const typography = {
   tab: {fontFamily: fonts.regular, fontSize: 12, lineHeight: 16},
 } satisfies Record<string, TextStyle>;
 
+/** The largest text scale at which side-by-side labels still fit. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export const glass = {
   backgroundColor: colors.glass,
   borderWidth: 1,

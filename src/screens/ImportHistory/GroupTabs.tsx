@@ -10,7 +10,12 @@ import {NoticeCard} from '../../components/NoticeCard';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
 import {layout} from '../../styles/layout';
-import {colors, spacing, type TextColor} from '../../styles/theme';
+import {
+  colors,
+  MAX_COMPACT_FONT_SCALE,
+  spacing,
+  type TextColor,
+} from '../../styles/theme';
 import type {PreviewProps} from './previewProps';
 import {SaveLeftOutButton} from './SaveLeftOutButton';
 
@@ -53,7 +58,11 @@ export function GroupTabs({
             <AppText variant="section" color={COUNT_COLORS[name]} centered>
               {formatNumber(preview.groups[name].rowCount)}
             </AppText>
-            <AppText variant="caption" bold={name === group} centered>
+            <AppText
+              variant="caption"
+              bold={name === group}
+              centered
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {t(`historyImport.groups.${name}`)}
             </AppText>
           </Touchable>

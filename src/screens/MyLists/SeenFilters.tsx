@@ -2,10 +2,11 @@ import {MARKET_NAMES, MARKETS} from '@bambalina/core/catalogue/markets';
 import {listSeenYears, type SeenFilter} from '@bambalina/core/diary/seenList';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {MenuChip} from '../../components/MenuChip';
+import {useRailProps} from '../../hooks/useRailProps';
 import type {SeenEntry} from '../../services/diaryLists';
-import {layout} from '../../styles/layout';
+import {spacing} from '../../styles/theme';
 
 export interface SeenFilterProps {
   entries: SeenEntry[];
@@ -19,9 +20,10 @@ export function SeenFilters({
   onFilterChange,
 }: SeenFilterProps) {
   const {t} = useTranslation();
+  const railProps = useRailProps(spacing.sm);
   const years = useMemo(() => listSeenYears(entries), [entries]);
   return (
-    <View style={[layout.row, styles.chips]}>
+    <ScrollView {...railProps}>
       <MenuChip
         title={t('lists.filters.year')}
         options={[
@@ -40,10 +42,6 @@ export function SeenFilters({
         value={filter.market}
         onChange={market => onFilterChange({...filter, market})}
       />
-    </View>
+    </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {flexWrap: 'wrap', rowGap: 0},
-});

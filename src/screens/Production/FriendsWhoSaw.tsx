@@ -7,13 +7,15 @@ import {ScoreBadge} from '../../components/ScoreBadge';
 import {Section} from '../../components/Section';
 import {Touchable} from '../../components/Touchable';
 import {useFriendScores} from '../../hooks/useEntries';
+import {useRailProps} from '../../hooks/useRailProps';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
-import {glass, radii, sizes, spacing} from '../../styles/theme';
+import {glass, radii, spacing} from '../../styles/theme';
 
 /** Draws nothing until it knows of a friend who saw the production. */
 export function FriendsWhoSaw({productionId}: {productionId: string}) {
   const {t} = useTranslation();
+  const railProps = useRailProps(spacing.sm);
   const {
     data: friendScores,
     hasNextPage,
@@ -25,15 +27,12 @@ export function FriendsWhoSaw({productionId}: {productionId: string}) {
   return (
     <Section title={t('friends.whoSaw')}>
       <FlatList
-        horizontal
-        showsHorizontalScrollIndicator={false}
+        {...railProps}
         data={friendScores}
         renderItem={({item}) => <FriendPill {...item} />}
         onEndReached={() =>
           hasNextPage && fetchNextPage({cancelRefetch: false})
         }
-        style={styles.rail}
-        contentContainerStyle={[layout.gutter, layout.row]}
       />
     </Section>
   );
@@ -55,7 +54,6 @@ function FriendPill({author, score}: FriendScore) {
 }
 
 const styles = StyleSheet.create({
-  rail: {marginHorizontal: -sizes.gutter},
   pill: {...glass, gap: 0, padding: 6, borderRadius: radii.pill},
   name: {maxWidth: 160, marginHorizontal: spacing.sm},
 });

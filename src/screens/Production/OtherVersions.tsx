@@ -1,14 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList} from 'react-native';
 import {ProductionCard} from '../../components/ProductionCard';
 import {Section} from '../../components/Section';
 import {useOtherVersions} from '../../hooks/useProduction';
+import {useRailProps} from '../../hooks/useRailProps';
 import {sizes} from '../../styles/theme';
 
 const CARD_WIDTH = 136;
 
 export function OtherVersions({productionId}: {productionId: string}) {
   const {t} = useTranslation();
+  const railProps = useRailProps(sizes.cardGap);
   const {data: versions = []} = useOtherVersions(productionId);
   if (versions.length === 0) {
     return null;
@@ -16,7 +18,7 @@ export function OtherVersions({productionId}: {productionId: string}) {
   return (
     <Section title={t('production.otherVersions')}>
       <FlatList
-        horizontal
+        {...railProps}
         data={versions}
         initialNumToRender={5}
         renderItem={({item}) => (
@@ -27,15 +29,7 @@ export function OtherVersions({productionId}: {productionId: string}) {
             dateCaption={t(`common.status.${item.status}`)}
           />
         )}
-        showsHorizontalScrollIndicator={false}
-        style={styles.rail}
-        contentContainerStyle={styles.railContent}
       />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  rail: {marginHorizontal: -sizes.gutter},
-  railContent: {gap: 12, paddingHorizontal: sizes.gutter},
-});

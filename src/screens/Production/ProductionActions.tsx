@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {PendingMark} from '../../components/PendingMark';
 import {useChangeDiary, useDiaryItem} from '../../hooks/useDiary';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useRunSignedIn} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/routes';
 import {colors, radii, spacing} from '../../styles/theme';
@@ -17,6 +18,7 @@ export function ProductionActions({production}: {production: Card}) {
   const changeDiary = useChangeDiary();
   const item = useDiaryItem(production.id);
   const isOnWatchlist = item !== undefined && item.watchlistAddedAt !== null;
+  const pillStyle = [styles.pill, useHasLargeText() && styles.widePill];
   const params = {productionId: production.id};
 
   function submitChange(change: DiaryChange) {
@@ -37,21 +39,21 @@ export function ProductionActions({production}: {production: Card}) {
               kind: isOnWatchlist ? 'removeFromWatchlist' : 'addToWatchlist',
             })
           }
-          style={styles.pill}
+          style={pillStyle}
         />
         {item?.entry ? (
           <Button
             label={t('diary.seenAgain')}
             icon="repeat"
             onPress={() => navigation.navigate('EditVisit', params)}
-            style={styles.pill}
+            style={pillStyle}
           />
         ) : (
           <Button
             label={t('diary.markAsSeen')}
             icon="eye-check-outline"
             onPress={() => submitChange({kind: 'saveEntry', fields: {}})}
-            style={styles.pill}
+            style={pillStyle}
           />
         )}
       </View>
@@ -62,13 +64,13 @@ export function ProductionActions({production}: {production: Card}) {
           onPress={() =>
             runSignedIn(() => navigation.navigate('RateAndReview', params))
           }
-          style={styles.pill}
+          style={pillStyle}
         />
         <Button
           label={t('diary.share')}
           icon="export-variant"
           onPress={() => navigation.navigate('ShareProduction', params)}
-          style={styles.pill}
+          style={pillStyle}
         />
       </View>
       {item?.entry && (
@@ -89,8 +91,9 @@ export function ProductionActions({production}: {production: Card}) {
 
 const styles = StyleSheet.create({
   container: {gap: spacing.sm},
-  row: {flexDirection: 'row', gap: spacing.sm},
-  pill: {flexBasis: '50%', flexShrink: 1, paddingHorizontal: spacing.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  pill: {flexBasis: '40%', flexGrow: 1, paddingHorizontal: spacing.sm},
+  widePill: {flexBasis: '100%'},
   pendingBadge: {
     position: 'absolute',
     top: -spacing.xs,

@@ -3,21 +3,23 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Poster} from '../../components/poster/Poster';
 import {Touchable} from '../../components/Touchable';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useLayout} from '../../hooks/useLayout';
+import {useRailProps} from '../../hooks/useRailProps';
 import {useAppNavigation} from '../../navigation/routes';
-import {sizes, spacing} from '../../styles/theme';
+import {spacing} from '../../styles/theme';
 
-const NUMERAL_INSET = 40;
+const NUMERAL_INSET = 32;
+const ITEM_GAP = 12;
 
 export function TopFiveRail({productions}: {productions: Card[]}) {
   const navigation = useAppNavigation();
-  const posterWidth = useLayout().isTablet ? 150 : 104;
+  const {isTablet} = useLayout();
+  const hasLargeText = useHasLargeText();
+  const railProps = useRailProps(ITEM_GAP);
+  const posterWidth = isTablet || hasLargeText ? 150 : 104;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.rail}
-      contentContainerStyle={styles.content}>
+    <ScrollView {...railProps}>
       {productions.map((production, index) => (
         <Touchable
           key={production.id}
@@ -50,21 +52,15 @@ export function TopFiveRail({productions}: {productions: Card[]}) {
 }
 
 const styles = StyleSheet.create({
-  rail: {marginHorizontal: -sizes.gutter},
-  content: {
-    alignItems: 'flex-start',
-    paddingLeft: spacing.sm,
-    paddingRight: NUMERAL_INSET,
-  },
   item: {paddingLeft: NUMERAL_INSET},
   poster: {marginBottom: spacing.sm},
   // Extends under the next numeral, so that fewer titles wrap.
-  titles: {marginRight: spacing.md - NUMERAL_INSET},
+  titles: {marginRight: -spacing.md},
   numeral: {
     position: 'absolute',
     left: -NUMERAL_INSET,
     bottom: -12,
-    width: 52,
+    width: 48,
     textAlign: 'center',
     fontSize: 68,
     lineHeight: 76,

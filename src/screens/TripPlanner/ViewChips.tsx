@@ -1,11 +1,12 @@
 import {listTripDates, type TripRange} from '@bambalina/core/trips/tripRange';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useRailProps} from '../../hooks/useRailProps';
 import {capitalizeText} from '../../i18n/capitalizeText';
-import {sizes} from '../../styles/theme';
+import {spacing} from '../../styles/theme';
 import {ALL_DAYS_VIEW, PLAN_VIEW} from './agendaItems';
 
 const SELECTED_CHIP_INSET = 120;
@@ -19,6 +20,7 @@ interface ViewChipsProps {
 export function ViewChips({trip, value, onChange}: ViewChipsProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
+  const railProps = useRailProps(spacing.sm);
   const scrollRef = useRef<ScrollView>(null);
   const chipOffsets = useRef(new Map<string, number>());
 
@@ -39,12 +41,9 @@ export function ViewChips({trip, value, onChange}: ViewChipsProps) {
   return (
     <ScrollView
       ref={scrollRef}
-      horizontal
+      {...railProps}
       role="radiogroup"
-      aria-label={t('trip.views.label')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.row}>
+      aria-label={t('trip.views.label')}>
       {options.map(({view, label}) => (
         <Chip
           key={view}
@@ -60,8 +59,3 @@ export function ViewChips({trip, value, onChange}: ViewChipsProps) {
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: {marginHorizontal: -sizes.gutter},
-  row: {gap: 6, paddingHorizontal: sizes.gutter},
-});
