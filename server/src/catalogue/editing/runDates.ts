@@ -9,7 +9,8 @@ const timezone = sql`${JSON.stringify(MARKET_TIMEZONES)}::jsonb ->> ${venues.mar
 // These two are for a query that joins `performances`, `productions` and `venues`.
 export const performanceDate = sql<string>`(${performances.startsAt} at time zone (${timezone}))::date`;
 
-export const isPerformanceInRun = sql`(daterange(${productions.openingDate}, ${productions.closingDate}, '[]') @> ${performanceDate})`;
+export const isPerformanceInRun = sql`(${performanceDate}
+  between ${productions.openingDate} and coalesce(${productions.closingDate}, 'infinity'))`;
 
 /**
  * Deletes the performances outside the stored run dates of `productionIds`, then
