@@ -18,6 +18,9 @@ import {registerRequestLog} from './http/requestLog';
 import {registerSecurityHeaders} from './http/securityHeaders';
 import {CONTENT_SECURITY_POLICY, registerPages} from './pages/registerPages';
 
+// For a page of results, a gzip stream costs more memory and time than one call.
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
+
 export async function buildApp(
   context: ServerContext,
 ): Promise<FastifyInstance> {
@@ -46,6 +49,7 @@ export async function buildApp(
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
   });
   await registerBodyParsers(app);
   await registerAccessControl(app, context);
