@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {glass, radii, spacing} from '../styles/theme';
+import {glass, MAX_COMPACT_FONT_SCALE, radii, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -24,6 +24,7 @@ export function CountTile({value, label, onPress}: CountTileProps) {
       <AppText
         variant="caption"
         color="secondary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         numberOfLines={1}
         adjustsFontSizeToFit>
         {label}

@@ -22,8 +22,8 @@ export function Field({
 }: FieldProps & {children: ReactNode}) {
   return (
     <View style={styles.field}>
-      <View style={[layout.row, styles.header]}>
-        <AppText variant="label" color="secondary" style={styles.label}>
+      <View style={layout.labelRow}>
+        <AppText variant="label" color="secondary" style={layout.shrink}>
           {label}
         </AppText>
         {labelAccessory}
@@ -41,6 +41,4 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: {gap: 6},
-  header: {flexWrap: 'wrap', rowGap: 0},
-  label: {flexGrow: 1, flexShrink: 1},
 });

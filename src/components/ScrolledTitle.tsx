@@ -1,4 +1,5 @@
 import {layout} from '../styles/layout';
+import {MAX_COMPACT_FONT_SCALE} from '../styles/theme';
 import {AppText} from './AppText';
 
 /** Repeats in the header a heading that has scrolled out of view. */
@@ -8,6 +9,7 @@ export function ScrolledTitle({title}: {title: string}) {
       aria-hidden
       variant="heading"
       numberOfLines={1}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={layout.shrink}>
       {title}
     </AppText>

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {layout} from '../styles/layout';
 import {AppText} from './AppText';
 
@@ -11,7 +11,7 @@ export function SectionHeader({
   action?: ReactNode;
 }) {
   return (
-    <View style={[layout.row, styles.header]}>
+    <View style={layout.labelRow}>
       <AppText role="heading" variant="section" style={layout.shrink}>
         {title}
       </AppText>
@@ -19,7 +19,3 @@ export function SectionHeader({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0},
-});

@@ -5,6 +5,14 @@ export const layout = StyleSheet.create({
   fill: {flex: 1},
   shrink: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  /** A label and its control, which moves under it when both do not fit. */
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   stack: {gap: spacing.md},
   centered: {flexGrow: 1, justifyContent: 'center'},
   header: {paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm},

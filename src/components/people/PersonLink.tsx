@@ -1,5 +1,6 @@
 import type {PublicUser} from '@bambalina/core/accounts/user';
 import {StyleSheet, View} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {sizes} from '../../styles/theme';
@@ -19,6 +20,7 @@ export function PersonLink({
   caption = `@${user.handle}`,
 }: PersonLinkProps) {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       onPress={() => navigation.push('User', {userId: user.id})}
@@ -28,7 +30,10 @@ export function PersonLink({
         <AppText bold numberOfLines={2}>
           {user.displayName}
         </AppText>
-        <AppText variant="caption" color="muted" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          color="muted"
+          numberOfLines={hasLargeText ? 2 : 1}>
           {caption}
         </AppText>
       </View>

@@ -6,6 +6,7 @@ import {GhostHeadline} from '../../components/GhostHeadline';
 import {Icon, type IconName} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useModerationCases} from '../../hooks/useModeration';
 import {useAppNavigation} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
@@ -76,11 +77,12 @@ interface TileProps {
 
 function Tile({icon, label, count, hasMore, onPress}: TileProps) {
   const {formatNumber} = useFormatter();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[layout.card, styles.tile]}>
+      style={[layout.card, styles.tile, hasLargeText && styles.wideTile]}>
       <View style={[layout.row, styles.tileHeader]}>
         <Icon name={icon} size={26} color="link" />
         {count !== undefined && (
@@ -98,5 +100,6 @@ function Tile({icon, label, count, hasMore, onPress}: TileProps) {
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {flexGrow: 1, flexBasis: '40%', gap: 12, paddingHorizontal: 12},
+  wideTile: {flexBasis: '100%'},
   tileHeader: {justifyContent: 'space-between'},
 });

@@ -37,12 +37,12 @@ export function ScheduleFields({form, children}: ScheduleFieldsProps) {
           weeklyTime={weeklyTime}
         />
       ))}
-      <View style={layout.row}>
+      <View style={layout.labelRow}>
         <AppText
           variant="label"
           color="secondary"
           aria-live="polite"
-          style={layout.fill}>
+          style={layout.shrink}>
           {t('editor.schedule.slotCount', {
             count: flattenWeeklyTimes(weeklyTimes).length,
           })}

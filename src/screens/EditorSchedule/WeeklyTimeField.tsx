@@ -9,7 +9,7 @@ import {DateTimeField} from '../../components/DateTimeField';
 import {FieldAction} from '../../components/editor/FieldAction';
 import {ErrorText} from '../../components/ErrorText';
 import {useFormatter} from '../../hooks/useFormatter';
-import {layout} from '../../styles/layout';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {spacing} from '../../styles/theme';
 import type {ScheduleFormState} from './useScheduleForm';
 
@@ -26,6 +26,7 @@ export function WeeklyTimeField({
 }: WeeklyTimeFieldProps) {
   const {t} = useTranslation();
   const {formatTime, formatWeekday} = useFormatter();
+  const hasLargeText = useHasLargeText();
   const {weeklyTimes} = form.values;
   const {time, weekdays} = weeklyTime;
   const path = `weeklyTimes.${index}`;
@@ -61,7 +62,7 @@ export function WeeklyTimeField({
         defaultValue={time}
         onChange={value => form.setValue(`${path}.time`, value)}
       />
-      <View style={[layout.row, styles.tight]}>
+      <View style={styles.weekdays}>
         {WEEKDAYS.map(weekday => (
           <Chip
             key={weekday}
@@ -72,7 +73,7 @@ export function WeeklyTimeField({
             onPress={() =>
               form.setValue(`${path}.weekdays`, toggleItem(weekdays, weekday))
             }
-            style={layout.fill}
+            style={[styles.weekday, hasLargeText && styles.wideWeekday]}
           />
         ))}
       </View>
@@ -81,4 +82,9 @@ export function WeeklyTimeField({
   );
 }
 
-const styles = StyleSheet.create({tight: {gap: spacing.xs}});
+const styles = StyleSheet.create({
+  tight: {gap: spacing.xs},
+  weekdays: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
+  weekday: {flexGrow: 1, flexBasis: 0},
+  wideWeekday: {flexBasis: '22%'},
+});

@@ -37,5 +37,5 @@ export function AddToCalendarButton({
 }
 
 const styles = StyleSheet.create({
-  button: {maxWidth: '55%', paddingHorizontal: 0},
+  button: {paddingHorizontal: 0},
 });

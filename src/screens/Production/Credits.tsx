@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Section} from '../../components/Section';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import {ExpandButton} from './ExpandButton';
@@ -21,6 +22,7 @@ function groupNamesByRole(credits: Credit[]): [string, string[]][] {
 export function Credits({credits}: {credits: Credit[]}) {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasLargeText = useHasLargeText();
   if (credits.length === 0) {
     return null;
   }
@@ -31,11 +33,14 @@ export function Credits({credits}: {credits: Credit[]}) {
     <Section title={t('production.credits')}>
       <View style={[layout.card, styles.card]}>
         {groupNamesByRole(visibleCredits).map(([role, names]) => (
-          <View key={role} accessible style={styles.row}>
-            <AppText variant="label" color="muted" style={layout.fill}>
+          <View key={role} accessible style={!hasLargeText && styles.row}>
+            <AppText
+              variant="label"
+              color="muted"
+              style={!hasLargeText && layout.fill}>
               {role}
             </AppText>
-            <AppText variant="label" style={styles.names}>
+            <AppText variant="label" style={!hasLargeText && styles.names}>
               {names.join(', ')}
             </AppText>
           </View>

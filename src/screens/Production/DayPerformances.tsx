@@ -35,13 +35,15 @@ export function DayPerformances({
         </View>
       )}
       {startTimes.map(startTime => (
-        <View key={startTime} style={[layout.row, styles.row]}>
-          <Icon name="clock-outline" size={18} color="secondary" />
-          <AppText style={layout.fill}>
-            {isLateNight(startTime)
-              ? formatStartTime(startTime, 'weekdayShort')
-              : formatTime(getLocalTime(startTime))}
-          </AppText>
+        <View key={startTime} style={layout.labelRow}>
+          <View style={[layout.row, styles.row]}>
+            <Icon name="clock-outline" size={18} color="secondary" />
+            <AppText style={layout.shrink}>
+              {isLateNight(startTime)
+                ? formatStartTime(startTime, 'weekdayShort')
+                : formatTime(getLocalTime(startTime))}
+            </AppText>
+          </View>
           {canAddToCalendar(startTime) && (
             <AddToCalendarButton
               productionId={productionId}
@@ -56,5 +58,5 @@ export function DayPerformances({
 
 const styles = StyleSheet.create({
   container: {paddingTop: 12},
-  row: {minHeight: sizes.touchTarget},
+  row: {flexShrink: 1, minHeight: sizes.touchTarget},
 });
