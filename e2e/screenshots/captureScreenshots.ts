@@ -1,6 +1,5 @@
 import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
-import {SAMPLE_FRIEND} from '../../dev/samples/accounts';
 import {loadSamples} from '../../dev/samples/loadSamples';
 import {
   getButton,
@@ -26,7 +25,7 @@ test('the README screenshots are remade from the sample content', async ({
 }) => {
   await loadSamples(server.context);
   await page.emulateMedia({reducedMotion: 'reduce'});
-  await signIn(page, server, SAMPLE_FRIEND, '/');
+  await signIn(page, server, {email: 'priya@example.com'}, '/');
 
   await page.getByRole('checkbox', {name: 'Musical'}).click();
   await page.getByRole('checkbox', {name: 'Drama'}).click();
