@@ -1,6 +1,6 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import type {DiaryChange} from '@bambalina/core/diary/change';
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import type {z} from 'zod';
 import {findDraft, saveDraft, type DraftFields} from '../store/draftStore';
 import {useForm} from './useForm';
@@ -30,17 +30,23 @@ export function useDraftForm({
   const {stores, writeQueue} = useServices();
   const {drafts} = stores;
   const [hasDraftFailed, setHasDraftFailed] = useState(false);
-  const key = {userId, productionId: production.id, visitId};
+  const key = useMemo(
+    () => ({userId, productionId: production.id, visitId}),
+    [userId, production.id, visitId],
+  );
   const [restoredEdits, setRestoredEdits] = useState(
     () => findDraft(drafts, key)?.fields,
   );
 
-  function storeEdits(fields: DraftFields): void {
-    saveDraft(drafts, {...key, fields}).then(
-      () => setHasDraftFailed(false),
-      () => setHasDraftFailed(true),
-    );
-  }
+  const storeEdits = useCallback(
+    (fields: DraftFields) => {
+      saveDraft(drafts, {...key, fields}).then(
+        () => setHasDraftFailed(false),
+        () => setHasDraftFailed(true),
+      );
+    },
+    [drafts, key],
+  );
 
   const form = useForm({
     schema,
@@ -51,14 +57,18 @@ export function useDraftForm({
       onSaved();
     },
   });
+  const {setValue} = form;
 
   /** An undefined value discards the edit of that field. */
-  function editFields(fields: DraftFields): void {
-    for (const [name, value] of Object.entries(fields)) {
-      form.setValue(name, value);
-    }
-    storeEdits({...findDraft(drafts, key)?.fields, ...fields});
-  }
+  const editFields = useCallback(
+    (fields: DraftFields) => {
+      for (const [name, value] of Object.entries(fields)) {
+        setValue(name, value);
+      }
+      storeEdits({...findDraft(drafts, key)?.fields, ...fields});
+    },
+    [drafts, key, setValue, storeEdits],
+  );
 
   function discardDraft(): void {
     const names = Object.keys(form.values);

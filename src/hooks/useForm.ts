@@ -6,7 +6,7 @@ import {
   type FormikErrors,
   type FormikValues,
 } from 'formik';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {RefusalError} from '../services/apiErrors';
@@ -33,6 +33,7 @@ export function useForm<Values extends FormikValues, Output>({
   const {t} = useTranslation();
   const describeError = useDescribeError();
   const [submitError, setSubmitError] = useState<string>();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
 
   function validateValues(values: Values): FormikErrors<Values> {
     let errors: FormikErrors<Values> = {};
@@ -50,6 +51,8 @@ export function useForm<Values extends FormikValues, Output>({
     initialValues,
     validate: validateValues,
     validateOnBlur: false,
+    // Validating renders the form a second time, and no error shows before a submit.
+    validateOnChange: hasSubmitted,
     async onSubmit(values, {setFieldError}) {
       setSubmitError(undefined);
       try {
@@ -71,20 +74,20 @@ export function useForm<Values extends FormikValues, Output>({
   /** Errors show from the first submit on. `path` may be nested: `credits.0.name`. */
   function getError(path: string): string | undefined {
     const error: unknown = getIn(formik.errors, path);
-    return formik.submitCount > 0 && typeof error === 'string'
-      ? error
-      : undefined;
+    return hasSubmitted && typeof error === 'string' ? error : undefined;
   }
 
-  function setValue(path: string, value: unknown): void {
-    void formik.setFieldValue(path, value);
-  }
+  const {setFieldValue} = formik;
+  const setValue = useCallback(
+    (path: string, value: unknown) => void setFieldValue(path, value),
+    [setFieldValue],
+  );
 
   return {
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
-    hasFieldErrors: formik.submitCount > 0 && !formik.isValid,
+    hasFieldErrors: hasSubmitted && !formik.isValid,
     submitError,
     getError,
     setValue,
@@ -95,6 +98,7 @@ export function useForm<Values extends FormikValues, Output>({
     }),
     submit() {
       if (!formik.isSubmitting) {
+        setHasSubmitted(true);
         void formik.submitForm();
       }
     },

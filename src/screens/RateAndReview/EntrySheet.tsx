@@ -3,6 +3,7 @@ import {buildEntryChanges} from '@bambalina/core/diary/entryEdits';
 import {entryFormSchema, MAX_REVIEW_LENGTH} from '@bambalina/core/diary/fields';
 import {getSeenOn} from '@bambalina/core/diary/visits';
 import {formatLocalDate} from '@bambalina/core/time/localDate';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CharacterCounter} from '../../components/diary/CharacterCounter';
 import type {DiarySheetProps} from '../../components/diary/DiarySheetLoader';
@@ -43,26 +44,32 @@ export function EntrySheet({
   };
   const text = values.reviewText ?? '';
 
-  async function clearRating() {
-    form.editFields({score: undefined});
-    if (entry?.score) {
+  const {editFields} = form;
+  const hasStoredScore = Boolean(entry?.score);
+  const selectScore = useCallback(
+    (score: number) => editFields({score}),
+    [editFields],
+  );
+  const clearRating = useCallback(async () => {
+    editFields({score: undefined});
+    if (hasStoredScore) {
       await changeDiary(production, {kind: 'saveEntry', fields: {score: null}});
     }
-  }
+  }, [editFields, hasStoredScore, changeDiary, production]);
 
   return (
     <DraftFormSheet title={title} form={form} onClose={onClose}>
       <ScoreHeader production={production} score={values.score} />
       <ScoreSelector
         value={values.score}
-        onChange={score => form.editFields({score})}
+        onChange={selectScore}
         onClear={clearRating}
       />
       <SeenDateField
         value={values.seenOn}
         defaultValue={storedSeenOn ?? today}
         today={today}
-        onChange={seenOn => form.editFields({seenOn})}
+        onChange={seenOn => editFields({seenOn})}
       />
       <TextField
         multiline
@@ -74,13 +81,13 @@ export function EntrySheet({
         hint={item?.syncedEntry?.hidden ? t('diary.hiddenReview') : undefined}
         error={form.getError('reviewText')}
         value={text}
-        onChangeText={reviewText => form.editFields({reviewText})}
+        onChangeText={reviewText => editFields({reviewText})}
       />
       <SwitchRow
         label={t('diary.containsSpoilers')}
         description={t('diary.spoilersHint')}
         value={values.hasSpoilers === true}
-        onChange={hasSpoilers => form.editFields({hasSpoilers})}
+        onChange={hasSpoilers => editFields({hasSpoilers})}
       />
       {entry && (
         <EntryRemovals

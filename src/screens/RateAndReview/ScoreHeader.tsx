@@ -1,11 +1,12 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import {SCORES} from '@bambalina/core/diary/fields';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ProductionSummary} from '../../components/ProductionRow';
 import {layout} from '../../styles/layout';
 
-export function ScoreHeader({
+export const ScoreHeader = memo(function ScoreHeader({
   production,
   score,
 }: {
@@ -29,7 +30,7 @@ export function ScoreHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   score: {flexDirection: 'row', alignItems: 'baseline', gap: 2},

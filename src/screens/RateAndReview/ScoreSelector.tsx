@@ -1,4 +1,5 @@
 import {SCORES} from '@bambalina/core/diary/fields';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -13,7 +14,11 @@ interface ScoreSelectorProps {
   onClear: () => void;
 }
 
-export function ScoreSelector({value, onChange, onClear}: ScoreSelectorProps) {
+export const ScoreSelector = memo(function ScoreSelector({
+  value,
+  onChange,
+  onClear,
+}: ScoreSelectorProps) {
   const {t} = useTranslation();
   const label = t('diary.yourScore');
   return (
@@ -47,7 +52,7 @@ export function ScoreSelector({value, onChange, onClear}: ScoreSelectorProps) {
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Overlaps the gaps around the label, so the tiles stay put when it appears.
