@@ -17,7 +17,7 @@ import {useServices} from './useServices';
  */
 export function useProduction(productionId: string) {
   const {api, persisters, queryClient} = useServices();
-  const diaryCard = useDiaryItem(productionId)?.production;
+  const diaryItem = useDiaryItem(productionId);
   const {
     data: fetchedDetail,
     error,
@@ -28,6 +28,7 @@ export function useProduction(productionId: string) {
     persister: persisters.recent.persisterFn,
     staleTime: 0,
   });
+  const diaryCard = fetchedDetail ? undefined : diaryItem?.production;
   return useMemo(() => {
     const cached = fetchedDetail
       ? undefined

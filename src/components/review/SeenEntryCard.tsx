@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useAppNavigation} from '../../navigation/routes';
@@ -14,7 +15,11 @@ import {ReviewText} from './ReviewText';
 const EXCERPT_LENGTH = 160;
 
 /** An entry in its author's own list: production, date, score and any review. */
-export function SeenEntryCard({entry}: {entry: DisplayedEntry}) {
+export const SeenEntryCard = memo(function SeenEntryCard({
+  entry,
+}: {
+  entry: DisplayedEntry;
+}) {
   const {formatDate} = useFormatter();
   const navigation = useAppNavigation();
   const {production, seenOn} = entry;
@@ -39,4 +44,4 @@ export function SeenEntryCard({entry}: {entry: DisplayedEntry}) {
       <ReviewActions entry={entry} />
     </View>
   );
-}
+});

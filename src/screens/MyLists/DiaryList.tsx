@@ -11,7 +11,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {sizes, spacing} from '../../styles/theme';
 
-// A segment fills the screen in one layout pass, instead of two rows a pass.
+// By default, a new list runs a layout pass for every two rows.
 const OVERRIDE_PROPS = {initialDrawBatchSize: 8};
 
 export function DiaryList<Item>(listProps: FlashListProps<Item>) {

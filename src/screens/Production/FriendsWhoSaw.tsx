@@ -1,4 +1,5 @@
 import type {FriendScore} from '@bambalina/core/social/review';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -13,7 +14,11 @@ import {layout} from '../../styles/layout';
 import {glass, radii, spacing} from '../../styles/theme';
 
 /** Draws nothing until it knows of a friend who saw the production. */
-export function FriendsWhoSaw({productionId}: {productionId: string}) {
+export const FriendsWhoSaw = memo(function FriendsWhoSaw({
+  productionId,
+}: {
+  productionId: string;
+}) {
   const {t} = useTranslation();
   const railProps = useRailProps(spacing.sm);
   const {
@@ -36,7 +41,7 @@ export function FriendsWhoSaw({productionId}: {productionId: string}) {
       />
     </Section>
   );
-}
+});
 
 function FriendPill({author, score}: FriendScore) {
   const navigation = useAppNavigation();

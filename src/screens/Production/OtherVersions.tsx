@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {ProductionCard} from '../../components/ProductionCard';
@@ -8,7 +9,11 @@ import {sizes} from '../../styles/theme';
 
 const CARD_WIDTH = 136;
 
-export function OtherVersions({productionId}: {productionId: string}) {
+export const OtherVersions = memo(function OtherVersions({
+  productionId,
+}: {
+  productionId: string;
+}) {
   const {t} = useTranslation();
   const railProps = useRailProps(sizes.cardGap);
   const {data: versions = []} = useOtherVersions(productionId);
@@ -32,4 +37,4 @@ export function OtherVersions({productionId}: {productionId: string}) {
       />
     </Section>
   );
-}
+});
