@@ -1,7 +1,7 @@
 import {buildLinkPath} from '@bambalina/core/links/linkPaths';
 import type {LinkingOptions} from '@react-navigation/native';
 import {EDITOR_PATHS} from './editorRoutes';
-import type {StackParams} from './routes';
+import type {StackParams, TabParams} from './routes';
 
 /** The https links that people share are aliases of the screens' own paths. */
 export function createLinking(serverUrl: string): LinkingOptions<StackParams> {
@@ -17,7 +17,7 @@ export function createLinking(serverUrl: string): LinkingOptions<StackParams> {
             Friends: 'Friends',
             MyLists: 'MyLists',
             Profile: 'Profile',
-          },
+          } satisfies Record<keyof TabParams, string>,
         },
         Production: {
           path: 'Production/:productionId',
@@ -52,7 +52,7 @@ export function createLinking(serverUrl: string): LinkingOptions<StackParams> {
         YearInReview: 'YearInReview',
         ImportHistory: 'ImportHistory',
         ...EDITOR_PATHS,
-      },
+      } satisfies Record<keyof StackParams, unknown>,
     },
   };
 }
