@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {useFormatter} from '../../hooks/useFormatter';
 import {capitalizeText} from '../../i18n/capitalizeText';
 import {layout} from '../../styles/layout';
+import {MAX_COMPACT_FONT_SCALE} from '../../styles/theme';
 import {CalendarDay} from './CalendarDay';
 
 interface MonthGridProps {
@@ -37,6 +38,7 @@ export function MonthGrid({
             centered
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={layout.fill}>
             {capitalizeText(formatWeekday(weekday, 'weekdayShort'))}
           </AppText>
