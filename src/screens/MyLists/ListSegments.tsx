@@ -6,8 +6,10 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useDiary, useDiaryQuery, useSeenEntries} from '../../hooks/useDiary';
 import {useLayout} from '../../hooks/useLayout';
+import {layout} from '../../styles/layout';
 import {RankingSegment} from './RankingSegment';
 import {SeenSegment} from './SeenSegment';
+import {SegmentPane} from './SegmentPane';
 import {WatchlistSegment} from './WatchlistSegment';
 
 const SEGMENTS = ['watchlist', 'seen', 'ranking'] as const;
@@ -45,11 +47,17 @@ export function ListSegments({segment, onChange}: ListSegmentsProps) {
       <QueryBoundary
         query={{data: hasContent ? diary : undefined, error, refetch}}>
         {() => (
-          <>
-            {segment === 'watchlist' && <WatchlistSegment />}
-            {segment === 'seen' && <SeenSegment {...seenProps} />}
-            {segment === 'ranking' && <RankingSegment {...seenProps} />}
-          </>
+          <View style={layout.fill}>
+            <SegmentPane isActive={segment === 'watchlist'}>
+              <WatchlistSegment />
+            </SegmentPane>
+            <SegmentPane isActive={segment === 'seen'}>
+              <SeenSegment {...seenProps} />
+            </SegmentPane>
+            <SegmentPane isActive={segment === 'ranking'}>
+              <RankingSegment {...seenProps} />
+            </SegmentPane>
+          </View>
         )}
       </QueryBoundary>
     </>
