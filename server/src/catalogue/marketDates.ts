@@ -23,5 +23,9 @@ export function selectVenueDate(marketDates: MarketDates | Placeholder): SQL {
 export function isCurrentProduction(
   marketDates: MarketDates | Placeholder,
 ): SQL<boolean> {
-  return sql`coalesce(${productions.closingDate} >= ${selectVenueDate(marketDates)}, true)`;
+  // No market's date is behind Broadway's, and that comparison can use an index.
+  return sql`(${productions.closingDate} is null or (
+    ${productions.closingDate} >= (${marketDates}::jsonb ->> 'BWY')::date
+    and ${productions.closingDate} >= ${selectVenueDate(marketDates)}
+  ))`;
 }

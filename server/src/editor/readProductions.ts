@@ -5,7 +5,7 @@ import {
   type ProductionRecord,
 } from '@bambalina/core/editor/records';
 import {idSchema} from '@bambalina/core/validation/scalars';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, not, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import {cardJson, toCard} from '../catalogue/card';
 import {getMarketDates, isCurrentProduction} from '../catalogue/marketDates';
@@ -19,6 +19,7 @@ import {containsWords, foldedTextSchema, isSimilarName} from './nameFilters';
 import {requireRecord} from './recordChecks';
 
 const sortKeySchema = z.tuple([z.boolean(), foldedTextSchema, idSchema]);
+const titleOrder = sql`${productions.foldedTitle}, ${productions.id}`;
 const searchedText = sql`concat_ws(' ', ${productions.foldedTitle}, ${works.foldedTitle}, ${venues.foldedName})`;
 
 function selectProductions(db: Database, now: number) {
@@ -55,30 +56,46 @@ function toProductionRecord(
   };
 }
 
+/** Current productions, then closed ones, which are read only if the page has room. */
+function selectPageIds(db: Database, query: ProductionQuery, now: number): SQL {
+  const {market, workId, venueId, attention} = query;
+  const rowLimit = query.limit + 1;
+  const isCurrent = isCurrentProduction(getMarketDates(now));
+  const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  const matchesQuery = and(
+    market && eq(venues.market, market),
+    workId ? eq(productions.workId, workId) : undefined,
+    venueId ? eq(productions.venueId, venueId) : undefined,
+    attention && buildAttentionConditions(now)[attention],
+    containsWords(searchedText, query.q),
+    isSimilarName(productions.foldedTitle, query.similarTo),
+    sortKey && sql`(not ${isCurrent}, ${titleOrder}) > ${sortKey}`,
+  );
+  const selectBranch = (condition: SQL) =>
+    db
+      .select({id: productions.id})
+      .from(productions)
+      .innerJoin(venues, eq(venues.id, productions.venueId))
+      // A left join, which PostgreSQL skips when no condition reads `works`.
+      .leftJoin(works, eq(works.id, productions.workId))
+      .where(and(condition, matchesQuery))
+      .orderBy(titleOrder)
+      .limit(rowLimit);
+  return sql`${selectBranch(isCurrent)} union all ${selectBranch(not(isCurrent))} limit ${rowLimit}`;
+}
+
 export async function listProductions(
   db: Database,
   query: ProductionQuery,
   now: number,
 ): Promise<Page<ProductionRecord>> {
-  const {market, workId, venueId, attention, limit} = query;
-  const sortColumns = sql`not ${isCurrentProduction(getMarketDates(now))}, ${productions.foldedTitle}, ${productions.id}`;
-  const sortKey = decodeCursor(query.cursor, sortKeySchema);
   const rows = await selectProductions(db, now)
     .where(
-      and(
-        market && eq(venues.market, market),
-        workId ? eq(productions.workId, workId) : undefined,
-        venueId ? eq(productions.venueId, venueId) : undefined,
-        attention && buildAttentionConditions(now)[attention],
-        containsWords(searchedText, query.q),
-        isSimilarName(productions.foldedTitle, query.similarTo),
-        sortKey && sql`(${sortColumns}) > ${sortKey}`,
-      ),
+      sql`${productions.id} = any(array(${selectPageIds(db, query, now)}))`,
     )
-    .orderBy(sortColumns)
-    .limit(limit + 1);
+    .orderBy(({isCurrent}) => [not(isCurrent), titleOrder]);
   return buildPage(rows, {
-    limit,
+    limit: query.limit,
     getSortKey: row => [!row.isCurrent, row.foldedTitle, row.card.id],
     toItem: row => toProductionRecord(row, now),
   });
