@@ -1,6 +1,6 @@
 import type {Entry, OwnEntry, Visit} from '@bambalina/core/diary/entry';
 import {sortVisits} from '@bambalina/core/diary/visits';
-import {sql, type SQLWrapper} from 'drizzle-orm';
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {publicUserJson} from '../accounts/publicUser';
 import type {SessionUser} from '../accounts/sessions';
 import {users} from '../accounts/tables';
@@ -14,39 +14,39 @@ import {
 import {reviewLikes} from '../social/tables';
 import {logEntries, visits} from './tables';
 
-/**
- * For a query on `log_entries` that binds `viewerId`, which is null for a guest.
- * When all rows share an author or a production, pass its id to have it read once.
- */
-export function selectEntry({
-  authorId = logEntries.userId,
-  productionId = logEntries.productionId,
-}: {
-  authorId?: SQLWrapper;
-  productionId?: SQLWrapper;
-}) {
-  return selectJsonObject({
-    id: logEntries.id,
-    author: sql<Entry['author']>`(
-      select ${publicUserJson} from ${users} where ${users.id} = ${authorId}
-    )`,
-    production: selectCard(productionId),
-    score: logEntries.score,
-    seenOn: logEntries.seenOn,
-    reviewText: logEntries.reviewText,
-    hasSpoilers: logEntries.hasSpoilers,
-    hidden: logEntries.hidden,
-    likeCount: logEntries.likeCount,
-    liked: sql<boolean>`${logEntries.likeCount} > 0 and exists (
-      select from ${reviewLikes}
-      where ${reviewLikes.userId} = ${sql.placeholder('viewerId')}
-        and ${reviewLikes.logEntryId} = ${logEntries.id}
-    )`,
-    activityAt: selectEpochMs(logEntries.activityAt),
-  });
+function selectAuthor(authorId: SQLWrapper): SQL<Entry['author']> {
+  return sql`(select ${publicUserJson} from ${users} where ${users.id} = ${authorId})`;
 }
 
-export const entryJson = selectEntry({});
+/** For a query on `log_entries` that binds `viewerId`, which is null for a guest. */
+export const entryFieldsWithoutProduction = {
+  id: logEntries.id,
+  author: selectAuthor(logEntries.userId),
+  score: logEntries.score,
+  seenOn: logEntries.seenOn,
+  reviewText: logEntries.reviewText,
+  hasSpoilers: logEntries.hasSpoilers,
+  hidden: logEntries.hidden,
+  likeCount: logEntries.likeCount,
+  liked: sql<boolean>`${logEntries.likeCount} > 0 and exists (
+    select from ${reviewLikes}
+    where ${reviewLikes.userId} = ${sql.placeholder('viewerId')}
+      and ${reviewLikes.logEntryId} = ${logEntries.id}
+  )`,
+  activityAt: selectEpochMs(logEntries.activityAt),
+};
+
+const entryFields = {
+  ...entryFieldsWithoutProduction,
+  production: selectCard(logEntries.productionId),
+};
+
+export const entryJson = selectJsonObject(entryFields);
+
+/** `entryJson` for rows that share one author, who is then read only once. */
+export function selectEntryOfAuthor(authorId: SQLWrapper) {
+  return selectJsonObject({...entryFields, author: selectAuthor(authorId)});
+}
 
 export type EntryRow = SelectedValue<typeof entryJson>;
 
@@ -78,7 +78,7 @@ export const visitsJson = sql<Visit[]>`to_json(array(${sql`
     and ${visits.productionId} = ${logEntries.productionId}`}))`;
 
 export const ownEntryColumns = {
-  entry: selectEntry({authorId: sql.placeholder('viewerId')}),
+  entry: selectEntryOfAuthor(sql.placeholder('viewerId')),
   visits: visitsJson,
 };
 

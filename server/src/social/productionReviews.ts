@@ -2,14 +2,17 @@ import type {Page} from '@bambalina/core/api/pagination';
 import type {Review} from '@bambalina/core/social/review';
 import type {ReviewsQuery} from '@bambalina/core/social/routes';
 import {idSchema, instantSchema} from '@bambalina/core/validation/scalars';
-import {sql} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {SessionUser} from '../accounts/sessions';
 import {getMarketDates} from '../catalogue/marketDates';
-import {assertProductionExists} from '../catalogue/assertProductionExists';
+import {selectCard, type CardRow} from '../catalogue/card';
+import {catalogueErrors} from '../catalogue/errors';
 import type {ServerContext} from '../context';
+import {selectJsonObject, type SelectedValue} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {selectEntry} from '../diary/entry';
+import {getOnlyRow} from '../database/rows';
+import {entryFieldsWithoutProduction} from '../diary/entry';
 import {logEntries} from '../diary/tables';
 import {buildPage, decodeCursor} from '../http/cursor';
 import {
@@ -54,15 +57,27 @@ export const reviewPageIds = sql`(${leadingIds}) union all (${remainingIds}) lim
 
 export const reviewOrder = sql`${isLeading} desc, ${activityOrder}`;
 
+const reviewJson = selectJsonObject({
+  ...entryFieldsWithoutProduction,
+  byFriend: reviewColumns.byFriend,
+});
+
+// The card is nearly half of a review's bytes, so it is selected once per page.
+const pageJson = selectJsonObject({
+  production: selectCard(
+    sql.placeholder('productionId'),
+  ) as SQL<CardRow | null>,
+  reviews: sql<SelectedValue<typeof reviewJson>[]>`array(
+    select ${reviewJson} from ${logEntries}
+    where ${logEntries.id} = any(array(${reviewPageIds}))
+    order by ${reviewOrder}
+  )`,
+});
+
 const reviewsQuery = definePreparedQuery(db =>
   db
-    .select({
-      ...reviewColumns,
-      entry: selectEntry({productionId: sql.placeholder('productionId')}),
-    })
-    .from(logEntries)
-    .where(sql`${logEntries.id} = any(array(${reviewPageIds}))`)
-    .orderBy(reviewOrder)
+    .select({page: pageJson})
+    .from(sql`(select) as single_row`)
     .prepare('list_reviews'),
 );
 
@@ -85,16 +100,21 @@ export async function listReviews(
   productionId: string,
   {friendsFirst, cursor, limit}: ReviewsQuery,
 ): Promise<Page<Review>> {
-  const rows = await reviewsQuery(db).execute({
+  const result = await reviewsQuery(db).execute({
     productionId,
     friendsFirst,
     rowLimit: limit + 1,
     ...getViewerParams(viewer),
     ...decodeReviewCursor(cursor, friendsFirst),
   });
-  if (rows.length === 0) {
-    await assertProductionExists(db, productionId);
+  const {production, reviews} = getOnlyRow(result).page;
+  if (!production) {
+    throw catalogueErrors.productionNotFound();
   }
+  const rows = reviews.map(review => ({
+    entry: {...review, production},
+    byFriend: review.byFriend,
+  }));
   const marketDates = getMarketDates(clock.now());
   return buildPage(rows, {
     limit,

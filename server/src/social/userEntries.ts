@@ -5,7 +5,7 @@ import type {SessionUser} from '../accounts/sessions';
 import {getMarketDates} from '../catalogue/marketDates';
 import type {ServerContext} from '../context';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {selectEntry, toEntry} from '../diary/entry';
+import {selectEntryOfAuthor, toEntry} from '../diary/entry';
 import {
   decodeSeenCursor,
   getSeenSortKey,
@@ -21,7 +21,7 @@ const userIdPlaceholder = sql.placeholder('userId');
 
 const userEntriesQuery = definePreparedQuery(db =>
   db
-    .select({entry: selectEntry({authorId: userIdPlaceholder})})
+    .select({entry: selectEntryOfAuthor(userIdPlaceholder)})
     .from(logEntries)
     .where(
       and(
