@@ -2,7 +2,7 @@ import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {startTestServer} from './startTestServer';
 
 /** A Thursday. */
-export const TEST_NOW = '2027-01-07T19:00:00Z';
+const TEST_NOW = '2027-01-07T19:00:00Z';
 
 function createFrozenClock() {
   let now = Date.parse(TEST_NOW);
