@@ -286,8 +286,6 @@ ALTER TABLE "productions" ADD CONSTRAINT "productions_work_id_works_id_fk" FOREI
 ALTER TABLE "productions" ADD CONSTRAINT "productions_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "productions" ADD CONSTRAINT "productions_poster_image_id_images_id_fk" FOREIGN KEY ("poster_image_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_production_id_productions_id_fk" FOREIGN KEY ("production_id") REFERENCES "public"."productions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_production_id_productions_id_fk" FOREIGN KEY ("production_id") REFERENCES "public"."productions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_clocks" ADD CONSTRAINT "diary_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_clocks" ADD CONSTRAINT "diary_clocks_production_id_productions_id_fk" FOREIGN KEY ("production_id") REFERENCES "public"."productions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +315,7 @@ CREATE INDEX "users_search" ON "users" USING gin ("folded_name" gin_trgm_ops);--
 CREATE INDEX "users_suspended" ON "users" USING btree ("handle") WHERE "users"."suspended";--> statement-breakpoint
 CREATE INDEX "users_by_avatar" ON "users" USING btree ("avatar_image_id");--> statement-breakpoint
 CREATE INDEX "performances_by_start" ON "performances" USING btree ("starts_at");--> statement-breakpoint
+CREATE INDEX "productions_by_title" ON "productions" USING btree ("folded_title","id");--> statement-breakpoint
 CREATE INDEX "productions_by_work" ON "productions" USING btree ("work_id");--> statement-breakpoint
 CREATE INDEX "productions_by_venue" ON "productions" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "productions_by_closing_date" ON "productions" USING btree ("closing_date");--> statement-breakpoint

@@ -35,6 +35,9 @@ end $$;
 create trigger search_terms_on_insert after insert on productions
   referencing new table as changed_rows
   for each statement execute function index_changed_rows('id');
+create trigger search_terms_on_delete after delete on productions
+  referencing old table as changed_rows
+  for each statement execute function index_changed_rows('id');
 create trigger search_terms_on_insert after insert on credits
   referencing new table as changed_rows
   for each statement execute function index_changed_rows('production_id');
@@ -69,11 +72,12 @@ create trigger search_terms_on_update after update of folded_title on works
 
 create function index_venue() returns trigger language plpgsql as $$
 begin
-  delete from search_terms where venue_id = new.id;
+  -- `old` is null for an insert and `new` for a delete, and then selects no row.
+  delete from search_terms where venue_id = old.id;
   insert into search_terms (word, folded_text, venue_id)
   select word, folded_text, new.id from split_search_text(new.folded_name);
   return null;
 end $$;
 
-create trigger search_terms_on_write after insert or update of folded_name on venues
+create trigger search_terms_on_write after insert or delete or update of folded_name on venues
   for each row execute function index_venue();

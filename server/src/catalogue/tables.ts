@@ -108,6 +108,7 @@ export const productions = pgTable(
       'productions_run_order',
       sql`${table.closingDate} >= ${table.openingDate}`,
     ),
+    index('productions_by_title').on(table.foldedTitle, table.id),
     index('productions_by_work').on(table.workId),
     index('productions_by_venue').on(table.venueId),
     index('productions_by_closing_date').on(table.closingDate),
@@ -183,12 +184,11 @@ export const searchTerms = pgTable(
   {
     word: text().notNull(),
     foldedText: text().notNull(),
-    productionId: uuid().references(() => productions.id, {
-      onDelete: 'cascade',
-    }),
+    // No foreign keys: checking one per word slows an import. Triggers delete the rows.
+    productionId: uuid(),
     creditPosition: integer(),
     closingDate: date(),
-    venueId: uuid().references(() => venues.id, {onDelete: 'cascade'}),
+    venueId: uuid(),
   },
   table => [
     index('search_terms_by_word').on(

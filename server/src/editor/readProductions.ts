@@ -56,6 +56,20 @@ function toProductionRecord(
   };
 }
 
+function isAfterCursor(
+  isClosed: boolean,
+  sortKey?: z.output<typeof sortKeySchema>,
+): SQL | undefined {
+  if (!sortKey) {
+    return undefined;
+  }
+  const [isCursorClosed, foldedTitle, id] = sortKey;
+  if (isClosed === isCursorClosed) {
+    return sql`(${titleOrder}) > (${foldedTitle}, ${id})`;
+  }
+  return isClosed ? undefined : sql`false`;
+}
+
 /** Current productions, then closed ones, which are read only if the page has room. */
 function selectPageIds(db: Database, query: ProductionQuery, now: number): SQL {
   const {market, workId, venueId, attention} = query;
@@ -69,19 +83,24 @@ function selectPageIds(db: Database, query: ProductionQuery, now: number): SQL {
     attention && buildAttentionConditions(now)[attention],
     containsWords(searchedText, query.q),
     isSimilarName(productions.foldedTitle, query.similarTo),
-    sortKey && sql`(not ${isCurrent}, ${titleOrder}) > ${sortKey}`,
   );
-  const selectBranch = (condition: SQL) =>
+  const selectBranch = (isClosed: boolean) =>
     db
       .select({id: productions.id})
       .from(productions)
       .innerJoin(venues, eq(venues.id, productions.venueId))
       // A left join, which PostgreSQL skips when no condition reads `works`.
       .leftJoin(works, eq(works.id, productions.workId))
-      .where(and(condition, matchesQuery))
+      .where(
+        and(
+          isClosed ? not(isCurrent) : isCurrent,
+          isAfterCursor(isClosed, sortKey),
+          matchesQuery,
+        ),
+      )
       .orderBy(titleOrder)
       .limit(rowLimit);
-  return sql`${selectBranch(isCurrent)} union all ${selectBranch(not(isCurrent))} limit ${rowLimit}`;
+  return sql`${selectBranch(false)} union all ${selectBranch(true)} limit ${rowLimit}`;
 }
 
 export async function listProductions(

@@ -99,6 +99,12 @@ test('a deleted credit no longer matches', async () => {
   expect(await searchTitles('rios')).toEqual([]);
 });
 
+test('deleting a production and its venue removes their search terms', async () => {
+  await server.createProduction({credits: [{role: 'Cast', name: 'Ana Ríos'}]});
+  await server.query('delete from productions; delete from venues');
+  expect(await server.query('select word from search_terms')).toEqual([]);
+});
+
 test('a renamed venue no longer matches its former name', async () => {
   await server.createVenue({name: 'Maipo'});
   await server.query(`update venues set folded_name = 'astral'`);

@@ -7,7 +7,7 @@ import {splitIntoBatches} from '../../database/rows';
 import {credits} from '../tables';
 
 /** Keeps a statement far below PostgreSQL's limit of 65,535 parameters. */
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 4000;
 
 interface ProductionCredits {
   productionId: string;
