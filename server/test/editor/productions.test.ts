@@ -178,3 +178,23 @@ describe('needs attention', () => {
     });
   });
 });
+
+test('the list pages through current productions, then closed ones', async () => {
+  for (const title of ['A', 'C']) {
+    await server.createProduction({title, closingDate: '2021-01-01'});
+  }
+  for (const title of ['B', 'D']) {
+    await server.createProduction({title});
+  }
+
+  const titles = [];
+  for (let cursor = ''; cursor !== null;) {
+    const {body} = await editor.get(
+      `/editor/productions?limit=1&cursor=${cursor}`,
+    );
+    titles.push(body.items[0].title);
+    cursor = body.nextCursor;
+  }
+
+  expect(titles).toEqual(['B', 'D', 'A', 'C']);
+});
