@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import {createRequire} from 'node:module';
+import {fileURLToPath} from 'node:url';
+import {runnerImport} from 'vite';
 import {SAMPLE_EDITOR} from '../dev/samples/accounts';
 import {loadSamples} from '../dev/samples/loadSamples';
 import {getVisibleText, signIn, waitForContent} from './support/actions';
@@ -8,11 +9,11 @@ import {createRouteParams, SCREEN_GROUPS} from './support/sampleScreens';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
-// Node loads the app's files as CommonJS, without named exports for `import`.
-const {createLinking} = createRequire(import.meta.url)(
-  '../src/navigation/linking',
+// Playwright loads the app's files as CommonJS, which cannot require core's modules.
+const {module: linking} = await runnerImport(
+  fileURLToPath(new URL('../src/navigation/linking.ts', import.meta.url)),
 );
-const {Tabs, ...stackRoutes} = createLinking('').config.screens;
+const {Tabs, ...stackRoutes} = linking.createLinking('').config.screens;
 const routes = {...Tabs.screens, ...stackRoutes};
 
 function buildPath(routeName, params) {
