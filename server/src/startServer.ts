@@ -1,7 +1,11 @@
 import {SECOND_MS} from '@bambalina/core/time/durations';
 import {buildApp} from './app';
 import type {ServerContext, ServerDependencies} from './context';
-import {connectDatabase, QUERY_TIMEOUTS} from './database/connection';
+import {
+  closeDatabase,
+  connectDatabase,
+  QUERY_TIMEOUTS,
+} from './database/connection';
 import {migrateDatabase} from './database/migrate';
 import {exitWithError} from './exitWithError';
 import {startWorker} from './jobs/worker';
@@ -29,7 +33,7 @@ export async function startServer(
   async function drainServer(): Promise<void> {
     logger.info('server stopping');
     await Promise.all([app.close(), worker.stop()]);
-    await db.$client.end();
+    await closeDatabase(db);
   }
 
   const shutdownTimeoutMs = settings.SHUTDOWN_TIMEOUT_SECONDS * SECOND_MS;

@@ -1,5 +1,6 @@
 import {drizzle, type NodePgQueryResultHKT} from 'drizzle-orm/node-postgres';
 import type {PgDatabase} from 'drizzle-orm/pg-core';
+import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 import type {Logger} from 'pino';
 
@@ -10,6 +11,7 @@ export type PooledDatabase = Database & {$client: pg.Pool};
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 8000;
+const CLOSE_POLL_INTERVAL_MS = 10;
 
 /**
  * A network partition closes no socket. Without these, its queries would occupy
@@ -47,4 +49,17 @@ export function connectDatabase(
     client.on('error', err => logger.warn({err}, 'database connection lost'));
   });
   return wrapClient(pool);
+}
+
+/**
+ * `pool.end()` abandons the queries that are waiting for a connection. The job
+ * worker can leave one: it stops without awaiting the write of a job's result.
+ */
+export async function closeDatabase({
+  $client: pool,
+}: PooledDatabase): Promise<void> {
+  while (pool.waitingCount > 0) {
+    await sleep(CLOSE_POLL_INTERVAL_MS);
+  }
+  await pool.end();
 }
