@@ -148,6 +148,7 @@ export const schedules = pgTable(
   table => [
     check('schedules_date_order', sql`${table.endsOn} >= ${table.startsOn}`),
     index('schedules_by_production').on(table.productionId),
+    index('schedules_by_start').on(table.startsOn, table.id),
   ],
 );
 

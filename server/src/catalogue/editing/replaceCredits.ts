@@ -6,7 +6,7 @@ import type {Database} from '../../database/connection';
 import {splitIntoBatches} from '../../database/rows';
 import {credits} from '../tables';
 
-/** Keeps a statement far below PostgreSQL's limit of 65,535 parameters. */
+/** Keeps a statement small enough that building it stalls no request. */
 const BATCH_SIZE = 4000;
 
 interface ProductionCredits {

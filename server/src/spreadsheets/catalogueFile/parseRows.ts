@@ -1,6 +1,6 @@
 import type {Language, LocalizedText} from '@bambalina/core/text/language';
 import {getIssueMessage} from '@bambalina/core/validation/issueMessage';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {isFormulaError, truncateCellText} from '../table/cellText';
 import type {DateFormat} from '../table/dateCell';
 import {iterateInSlices} from '../table/iterateInSlices';
@@ -97,7 +97,7 @@ export async function parseRows(
   table: Table<ColumnKey>,
   dateFormat: DateFormat,
 ): Promise<{rows: CatalogueRow[]; faults: Fault[]}> {
-  const rowSchema = createRowSchema(dateFormat);
+  const rowSchema = z.compile(createRowSchema(dateFormat));
   const rows: CatalogueRow[] = [];
   const faults: Fault[] = [];
   for await (const tableRow of iterateInSlices(table.rows)) {

@@ -1,0 +1,1 @@
+CREATE INDEX "schedules_by_start" ON "schedules" USING btree ("starts_on","id");
