@@ -6,6 +6,7 @@ import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
 } from 'fastify';
+import {hash} from 'node:crypto';
 import type {ServerContext} from './context';
 import {createHandlers} from './handlers';
 import {registerAccessControl} from './http/accessControl';
@@ -16,7 +17,7 @@ import {registerOpenApi} from './http/openApi';
 import {registerRoutes} from './http/registerRoutes';
 import {registerRequestLog} from './http/requestLog';
 import {registerSecurityHeaders} from './http/securityHeaders';
-import {CONTENT_SECURITY_POLICY, registerPages} from './pages/registerPages';
+import {registerPages} from './pages/registerPages';
 
 // For a page of results, a gzip stream costs more memory and time than one call.
 const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
@@ -40,16 +41,19 @@ export async function buildApp(
     return503OnClosing: false,
   });
   registerErrorHandlers(app);
-  registerRequestLog(app);
+  registerRequestLog(app, context.logger);
   registerConnectionDraining(app);
-  registerSecurityHeaders(app, {
-    contentSecurityPolicy: CONTENT_SECURITY_POLICY,
+  registerSecurityHeaders(app);
+  await app.register(etag, {
+    weak: true,
+    hashFn: body => hash('sha1', body, 'base64'),
   });
-  await app.register(etag, {weak: true});
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
     syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+    // The default level takes twice the time to save a tenth of the bytes.
+    zlibOptions: {level: 3, chunkSize: 32 * 1024},
   });
   await registerBodyParsers(app);
   await registerAccessControl(app, context);

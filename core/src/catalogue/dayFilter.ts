@@ -1,13 +1,17 @@
 import {DAY_MS, MINUTE_MS} from '../time/durations';
 import {addDaysToDate, getWeekday} from '../time/localDate';
-import {formatMarketTime, type UtcOffsets} from '../time/marketTime';
+import {
+  formatMarketTime,
+  getMarketDate,
+  type UtcOffsets,
+} from '../time/marketTime';
 import {getLocalDate, LATE_NIGHT_END_TIME} from '../time/startTime';
 
 export const WEEKDAY_WINDOW_MS = 14 * DAY_MS;
 
 export const RELATIVE_DAYS = ['today', 'tomorrow'] as const;
 
-type RelativeDay = (typeof RELATIVE_DAYS)[number];
+export type RelativeDay = (typeof RELATIVE_DAYS)[number];
 
 export interface DayFilter {
   /** Monday is 1. */
@@ -53,7 +57,7 @@ export function listDayRanges(
   utcOffsets: UtcOffsets,
   now: number,
 ): TimeRange[] {
-  const today = getLocalDate(formatMarketTime(now, utcOffsets));
+  const today = getMarketDate(now, utcOffsets);
   // The window includes its last minute.
   const windowEnd = formatMarketTime(
     now + WEEKDAY_WINDOW_MS + MINUTE_MS,

@@ -1,5 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {createListingFilter, NO_FILTERS} from './listingFilter';
+import {createStartTimeFinder, indexListing, NO_FILTERS} from './listingFilter';
 
 const BUENOS_AIRES = [{minutes: -180, until: null}];
 const LONDON = [
@@ -24,11 +24,15 @@ function buildFilter(
   now = '2027-01-07T19:00Z',
   utcOffsets = BUENOS_AIRES,
 ) {
-  return createListingFilter(
-    {...NO_FILTERS, ...filters},
-    utcOffsets,
-    Date.parse(now),
-  );
+  const allFilters = {...NO_FILTERS, ...filters};
+  const instant = Date.parse(now);
+  return {
+    matchesCard: card =>
+      indexListing({items: [card], utcOffsets}, instant).createMatcher(
+        allFilters,
+      )(0),
+    findNextStartTime: createStartTimeFinder(allFilters, utcOffsets, instant),
+  };
 }
 
 test('a production with no performances is listed when no day is selected', () => {

@@ -1,8 +1,7 @@
 import {hasDetail, type Card} from '../catalogue/production';
 import {getProductionStatus, type ProductionStatus} from '../catalogue/status';
 import {countDaysBetween, formatLocalDate} from '../time/localDate';
-import {formatMarketTime} from '../time/marketTime';
-import {getLocalDate} from '../time/startTime';
+import {getMarketDate} from '../time/marketTime';
 
 const LAST_CHANCE_DAY_COUNT = 14;
 
@@ -16,7 +15,7 @@ export interface RunSummary {
 export function summarizeRun(production: Card, now: number): RunSummary {
   const detail = hasDetail(production) ? production : undefined;
   const today = detail
-    ? getLocalDate(formatMarketTime(now, detail.utcOffsets))
+    ? getMarketDate(now, detail.utcOffsets)
     : formatLocalDate(now);
   const status = getProductionStatus(production, today);
   if (status === 'closed') {

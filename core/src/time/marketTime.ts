@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {MINUTE_MS} from './durations';
-import {getLocalDateTime} from './startTime';
+import {getLocalDate, getLocalDateTime} from './startTime';
 
 export const utcOffsetsSchema = z
   .array(z.object({minutes: z.number(), until: z.string().nullable()}))
@@ -21,4 +21,8 @@ export function formatMarketTime(
   );
   const offsetMs = (offset?.minutes ?? 0) * MINUTE_MS;
   return getLocalDateTime(new Date(instant + offsetMs).toISOString());
+}
+
+export function getMarketDate(instant: number, utcOffsets: UtcOffsets): string {
+  return getLocalDate(formatMarketTime(instant, utcOffsets));
 }

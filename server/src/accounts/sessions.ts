@@ -4,8 +4,13 @@ import {DAY_MS, HOUR_MS} from '@bambalina/core/time/durations';
 import {eq, sql} from 'drizzle-orm';
 import {hash, randomBytes} from 'node:crypto';
 import type {ServerContext} from '../context';
+import {defineBatchedQuery, selectKeys} from '../database/batchedQuery';
 import type {Database} from '../database/connection';
-import {selectEpochMs, selectJsonObject} from '../database/json';
+import {
+  selectEpochMs,
+  selectJsonObject,
+  type SelectedValue,
+} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {sessions, users} from './tables';
 import {findCurrentUser} from './users';
@@ -31,17 +36,27 @@ const sessionUserJson = selectJsonObject({
   suspended: users.suspended,
 });
 
-const sessionQuery = definePreparedQuery(db =>
+const sessionJson = selectJsonObject({
+  accountId: sessions.accountId,
+  lastUsedAt: selectEpochMs(sessions.lastUsedAt),
+  user: sql<SessionUser | null>`(
+    select ${sessionUserJson} from ${users} where ${users.accountId} = ${sessions.accountId}
+  )`,
+});
+
+const sessionsQuery = definePreparedQuery(db =>
   db
     .select({
-      accountId: sessions.accountId,
-      lastUsedAt: selectEpochMs(sessions.lastUsedAt),
-      user: sql<SessionUser | null>`case when ${users.id} is not null then ${sessionUserJson} end`,
+      row: sql<SelectedValue<typeof sessionJson> | null>`(
+        select ${sessionJson} from ${sessions} where ${sessions.tokenHash} = key
+      )`,
     })
-    .from(sessions)
-    .leftJoin(users, eq(users.accountId, sessions.accountId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session'),
+    .from(selectKeys('text'))
+    .prepare('find_sessions'),
+);
+
+const loadSession = defineBatchedQuery((db, tokenHashes: readonly string[]) =>
+  sessionsQuery(db).execute({keys: tokenHashes}),
 );
 
 export function hashToken(token: string): string {
@@ -52,7 +67,7 @@ export async function findSession(
   {db, clock}: ServerContext,
   tokenHash: string,
 ): Promise<Session | null> {
-  const [row] = await sessionQuery(db).execute({tokenHash});
+  const {row} = await loadSession(db, tokenHash);
   const now = clock.now();
   if (!row || now - row.lastUsedAt >= SESSION_IDLE_TIMEOUT_MS) {
     return null;

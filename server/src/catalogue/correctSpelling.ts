@@ -1,7 +1,7 @@
 import {sql} from 'drizzle-orm';
 import type {Database} from '../database/connection';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {getOnlyRow} from '../database/rows';
+import {getOnlyRow, SINGLE_ROW} from '../database/rows';
 import {foldedQuery, hasWordPrefix} from './searchMatchers';
 import {searchTerms} from './tables';
 
@@ -45,10 +45,7 @@ export const correctedQuery = sql<string>`(
 )`;
 
 const correctionQuery = definePreparedQuery(db =>
-  db
-    .select({correctedQuery})
-    .from(sql`(select) as single_row`)
-    .prepare('correct_spelling'),
+  db.select({correctedQuery}).from(SINGLE_ROW).prepare('correct_spelling'),
 );
 
 /** Replaces each word that starts no catalogue word with the most used one a single edit away. */

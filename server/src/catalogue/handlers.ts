@@ -17,7 +17,7 @@ export function createCatalogueHandlers(
   return {
     async getListing({query, reply}) {
       const snapshot = await listingCaches[query.market].getSnapshot();
-      const page = selectListingPage(snapshot, query, clock.now());
+      const page = selectListingPage(snapshot, query);
       return buildListingResponse(snapshot, page, reply);
     },
     searchCatalogue: ({query}) => searchCatalogue(db, query.q, clock.now()),

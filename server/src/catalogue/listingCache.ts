@@ -1,8 +1,9 @@
 import type {Market} from '@bambalina/core/catalogue/markets';
-import {MINUTE_MS} from '@bambalina/core/time/durations';
+import {getMinuteStart} from '@bambalina/core/time/durations';
 import type {ServerContext} from '../context';
+import {getCatalogueVersion} from './catalogueVersion';
 import {coalesceCalls} from './coalesceCalls';
-import {getCatalogueVersion, loadListing, loadRatings} from './listingQueries';
+import {loadListing, loadRatings} from './listingQueries';
 import {
   applyRatings,
   createSnapshot,
@@ -20,50 +21,59 @@ interface CacheEntry {
   ratingsLoadedAt: number;
 }
 
+function hasCurrentRatings({ratingsLoadedAt}: CacheEntry): boolean {
+  return performance.now() - ratingsLoadedAt < MAX_RATINGS_AGE_MS;
+}
+
 function createMarketCache({db, clock}: ServerContext, market: Market) {
   let entry: CacheEntry | undefined;
 
-  async function refreshEntry(cached?: CacheEntry): Promise<CacheEntry> {
-    const startedAt = performance.now();
-    const minuteStart = Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS;
+  /** Returns the entry unless more than its ratings is out of date. */
+  function findValidEntry(catalogueVersion: number): CacheEntry | undefined {
+    return entry?.catalogueVersion === catalogueVersion &&
+      entry.minuteStart === getMinuteStart(clock.now())
+      ? entry
+      : undefined;
+  }
+
+  async function loadEntry(): Promise<CacheEntry> {
+    const ratingsLoadedAt = performance.now();
     // Read before the cards, so that an edit between the two causes a reload.
     const catalogueVersion = await getCatalogueVersion(db);
-    if (
-      cached?.catalogueVersion !== catalogueVersion ||
-      cached.minuteStart !== minuteStart
-    ) {
-      const snapshot = createSnapshot(
-        await loadListing(db, market, minuteStart),
-      );
-      return {
-        snapshot,
-        catalogueVersion,
-        minuteStart,
-        ratingsLoadedAt: startedAt,
-      };
+    const cached = findValidEntry(catalogueVersion);
+    if (!cached) {
+      const minuteStart = getMinuteStart(clock.now());
+      const listing = await loadListing(db, market, minuteStart);
+      const snapshot = createSnapshot(listing, minuteStart);
+      return {snapshot, catalogueVersion, minuteStart, ratingsLoadedAt};
     }
-    if (startedAt - cached.ratingsLoadedAt < MAX_RATINGS_AGE_MS) {
+    if (hasCurrentRatings(cached)) {
       return cached;
     }
     const productionIds = cached.snapshot.items.map(({card}) => card.id);
-    const snapshot = applyRatings(
-      cached.snapshot,
-      await loadRatings(db, productionIds),
-    );
-    return {...cached, snapshot, ratingsLoadedAt: startedAt};
+    const ratings = await loadRatings(db, productionIds);
+    const snapshot = applyRatings(cached.snapshot, ratings, cached.minuteStart);
+    return {...cached, snapshot, ratingsLoadedAt};
   }
 
+  const refreshSnapshot = coalesceCalls(async () => {
+    entry = await loadEntry();
+    return entry.snapshot;
+  });
+
   return {
-    getSnapshot: coalesceCalls(async () => {
-      entry = await refreshEntry(entry);
-      return entry.snapshot;
-    }),
+    async getSnapshot(): Promise<ListingSnapshot> {
+      const cached = findValidEntry(await getCatalogueVersion(db));
+      return cached && hasCurrentRatings(cached)
+        ? cached.snapshot
+        : refreshSnapshot();
+    },
   };
 }
 
 /**
  * Holds each market's listing in this process. An edit made through any process
- * shows at once, and a rating within `MAX_RATINGS_AGE_MS`.
+ * shows as soon as `getCatalogueVersion` does, and a rating within `MAX_RATINGS_AGE_MS`.
  */
 export function createListingCaches(context: ServerContext) {
   return {

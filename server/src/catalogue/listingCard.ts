@@ -20,10 +20,9 @@ export function toListingCard(
   marketDates: MarketDates,
 ): ListingCard {
   const timezone = MARKET_TIMEZONES[card.venue.market];
-  return {
-    ...toCard(card, marketDates),
+  return Object.assign(toCard(card, marketDates), {
     localStartTimes: upcomingStarts.map(instant =>
       getLocalDateTime(formatZonedTime(instant, timezone)),
     ),
-  };
+  });
 }

@@ -3,31 +3,20 @@ import type {Listing} from '@bambalina/core/catalogue/listing';
 import {getLastListedOpeningDate} from '@bambalina/core/catalogue/listingFilter';
 import {MARKET_TIMEZONES, type Market} from '@bambalina/core/catalogue/markets';
 import type {Card} from '@bambalina/core/catalogue/production';
-import {and, eq, gte, isNull, lte, or, sql, sum} from 'drizzle-orm';
+import {and, eq, gte, isNull, lte, or, sql} from 'drizzle-orm';
 import type {Database} from '../database/connection';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {getOnlyRow} from '../database/rows';
 import {listUtcOffsets} from '../time/utcOffsets';
+import {cardReferenceJson, type CardReference} from './cardCache';
 import {listingCardJson, toListingCard} from './listingCard';
 import {getMarketDates} from './marketDates';
-import {catalogueEditCounts, productions, venues, works} from './tables';
+import {productions, venues, works} from './tables';
 
 export type RatingsById = Map<
   string,
   Pick<Card, 'averageRating' | 'ratingCount'>
 >;
-
-const versionQuery = definePreparedQuery(db =>
-  db
-    .select({version: sum(catalogueEditCounts.editCount)})
-    .from(catalogueEditCounts)
-    .prepare('get_catalogue_version'),
-);
-
-/** The version rises with every committed catalogue edit, but not with a rating. */
-export async function getCatalogueVersion(db: Database): Promise<number> {
-  return Number(getOnlyRow(await versionQuery(db).execute()).version);
-}
 
 const listingQuery = definePreparedQuery(db =>
   db
@@ -70,9 +59,7 @@ export async function loadListing(
 const ratingsQuery = definePreparedQuery(db =>
   db
     .select({
-      id: productions.id,
-      ratingSum: productions.ratingSum,
-      ratingCount: productions.ratingCount,
+      references: sql<CardReference[] | null>`json_agg(${cardReferenceJson})`,
     })
     .from(productions)
     .where(sql`${productions.id} = any(${sql.placeholder('productionIds')})`)
@@ -85,7 +72,7 @@ export async function loadRatings(
 ): Promise<RatingsById> {
   const rows = await ratingsQuery(db).execute({productionIds});
   return new Map(
-    rows.map(({id, ratingSum, ratingCount}) => [
+    getOnlyRow(rows).references?.map(([id, , ratingSum, ratingCount]) => [
       id,
       {
         averageRating: computeAverageRating(ratingSum, ratingCount),

@@ -1,5 +1,4 @@
 import type {Page} from '@bambalina/core/api/pagination';
-import {createListingFilter} from '@bambalina/core/catalogue/listingFilter';
 import type {ListingQuery} from '@bambalina/core/catalogue/listingQuery';
 import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
@@ -17,17 +16,19 @@ const PLAIN_GZIP_PATTERN = /\bgzip\s*(,|$)/;
 export function selectListingPage(
   snapshot: ListingSnapshot,
   query: ListingQuery,
-  now: number,
 ): Page<SerializedCard> {
+  const {items} = snapshot;
   const {limit} = query;
-  const previousSortKey = decodeCursor(query.cursor, sortKeySchema) ?? '';
-  const {matchesCard} = createListingFilter(query, snapshot.utcOffsets, now);
+  const previousSortKey = decodeCursor(query.cursor, sortKeySchema);
+  const matchesFilters = snapshot.index.createMatcher(query);
   const matches: SerializedCard[] = [];
-  for (const item of snapshot.items) {
-    if (matches.length > limit) {
-      break;
-    }
-    if (item.sortKey > previousSortKey && matchesCard(item.card)) {
+  for (
+    let index = 0;
+    index < items.length && matches.length <= limit;
+    index++
+  ) {
+    const item = matchesFilters(index) && items[index];
+    if (item && (!previousSortKey || item.sortKey > previousSortKey)) {
       matches.push(item);
     }
   }

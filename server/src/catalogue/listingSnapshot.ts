@@ -1,5 +1,9 @@
 import type {Page} from '@bambalina/core/api/pagination';
 import type {Listing, ListingCard} from '@bambalina/core/catalogue/listing';
+import {
+  indexListing,
+  type ListingIndex,
+} from '@bambalina/core/catalogue/listingFilter';
 import {foldText} from '@bambalina/core/text/foldText';
 import type {UtcOffsets} from '@bambalina/core/time/marketTime';
 import {createHash} from 'node:crypto';
@@ -10,14 +14,14 @@ import type {RatingsById} from './listingQueries';
 // Bounds the length of a cursor.
 const SORTED_TITLE_LENGTH = 100;
 const ITEMS_START = Buffer.from('{"items":[');
-const ITEM_SEPARATOR = Buffer.from(',');
 
 const compressBody = promisify(gzip);
 
 export interface SerializedCard {
   card: ListingCard;
   sortKey: string;
-  json: Buffer;
+  /** The card's JSON after a comma, which halves the chunks of a page. */
+  separatedJson: Buffer;
 }
 
 /** An immutable copy of one market's listing. Each card is serialized only once. */
@@ -25,6 +29,7 @@ export interface ListingSnapshot {
   /** In the order of `sortKey`. */
   items: SerializedCard[];
   utcOffsets: UtcOffsets;
+  index: ListingIndex;
   /** A hash of the content, so it is the same in every server process. */
   etag: string;
   /** Returns the response that holds every card, which is what the app requests. */
@@ -35,7 +40,7 @@ function serializeCard(card: ListingCard): SerializedCard {
   return {
     card,
     sortKey: `${foldText(card.title).slice(0, SORTED_TITLE_LENGTH)}\t${card.id}`,
-    json: Buffer.from(JSON.stringify(card)),
+    separatedJson: Buffer.from(`,${JSON.stringify(card)}`),
   };
 }
 
@@ -44,51 +49,54 @@ export function serializePage(
   utcOffsets: UtcOffsets,
 ): Buffer {
   const itemsEnd = `],"nextCursor":${JSON.stringify(nextCursor)},"utcOffsets":${JSON.stringify(utcOffsets)}}`;
-  const chunks: Buffer[] = [ITEMS_START];
-  for (const {json} of items) {
-    if (chunks.length > 1) {
-      chunks.push(ITEM_SEPARATOR);
-    }
-    chunks.push(json);
-  }
-  chunks.push(Buffer.from(itemsEnd));
-  return Buffer.concat(chunks);
+  const itemChunks = items.map(({separatedJson}, index) =>
+    index === 0 ? separatedJson.subarray(1) : separatedJson,
+  );
+  return Buffer.concat([ITEMS_START, ...itemChunks, Buffer.from(itemsEnd)]);
 }
 
 function buildSnapshot(
   items: SerializedCard[],
   utcOffsets: UtcOffsets,
+  now: number,
 ): ListingSnapshot {
   const body = serializePage({items, nextCursor: null}, utcOffsets);
   let gzippedBody: Promise<Buffer> | undefined;
   return {
     items,
     utcOffsets,
+    index: indexListing({items: items.map(({card}) => card), utcOffsets}, now),
     etag: `W/"${createHash('sha1').update(body).digest('base64')}"`,
     getGzippedBody: () => (gzippedBody ??= compressBody(body)),
   };
 }
 
-export function createSnapshot({items, utcOffsets}: Listing): ListingSnapshot {
+export function createSnapshot(
+  {items, utcOffsets}: Listing,
+  now: number,
+): ListingSnapshot {
   const sortedItems = items
     .map(serializeCard)
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
-  return buildSnapshot(sortedItems, utcOffsets);
+  return buildSnapshot(sortedItems, utcOffsets, now);
 }
 
 /** Returns `snapshot` itself when none of its ratings has changed. */
 export function applyRatings(
   snapshot: ListingSnapshot,
   ratingsById: RatingsById,
+  now: number,
 ): ListingSnapshot {
   const items = snapshot.items.map(item => {
-    const card = {...item.card, ...ratingsById.get(item.card.id)};
+    const {card} = item;
+    const {averageRating, ratingCount} = ratingsById.get(card.id) ?? card;
     const isUnchanged =
-      card.averageRating === item.card.averageRating &&
-      card.ratingCount === item.card.ratingCount;
-    return isUnchanged ? item : serializeCard(card);
+      averageRating === card.averageRating && ratingCount === card.ratingCount;
+    return isUnchanged
+      ? item
+      : serializeCard({...card, averageRating, ratingCount});
   });
   return items.every((item, index) => item === snapshot.items[index])
     ? snapshot
-    : buildSnapshot(items, snapshot.utcOffsets);
+    : buildSnapshot(items, snapshot.utcOffsets, now);
 }

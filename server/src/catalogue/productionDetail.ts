@@ -1,6 +1,7 @@
 import {MARKET_TIMEZONES} from '@bambalina/core/catalogue/markets';
 import type {ProductionDetail} from '@bambalina/core/catalogue/production';
-import {eq, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
+import {defineBatchedQuery, selectKeys} from '../database/batchedQuery';
 import type {Database} from '../database/connection';
 import {selectJsonObject, type SelectedValue} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
@@ -35,29 +36,40 @@ export const detailJson = selectJsonObject({
   upcomingStarts: upcomingStartsJson,
 });
 
+type DetailRow = SelectedValue<typeof detailJson>;
+
 export function toProductionDetail(
-  {card, upcomingStarts, ...detail}: SelectedValue<typeof detailJson>,
+  {card, upcomingStarts, ...detail}: DetailRow,
   marketDates: MarketDates,
 ): ProductionDetail {
   const timezone = MARKET_TIMEZONES[card.venue.market];
-  return {
-    ...toCard(card, marketDates),
-    ...detail,
+  return Object.assign(toCard(card, marketDates), detail, {
     upcomingStartTimes: upcomingStarts.map(instant =>
       formatZonedTime(instant, timezone),
     ),
     utcOffsets: listUtcOffsets(marketDates[card.venue.market], timezone),
-  };
+  });
 }
 
-const detailQuery = definePreparedQuery(db =>
+const detailsQuery = definePreparedQuery(db =>
   db
-    .select({detail: detailJson})
-    .from(productions)
-    .innerJoin(works, eq(works.id, productions.workId))
-    .innerJoin(venues, eq(venues.id, productions.venueId))
-    .where(eq(productions.id, sql.placeholder('productionId')))
-    .prepare('get_production_detail'),
+    .select({
+      detail: sql<DetailRow | null>`(${sql`
+        select ${detailJson} from ${productions}
+        join ${works} on ${works.id} = ${productions.workId}
+        join ${venues} on ${venues.id} = ${productions.venueId}
+        where ${productions.id} = key`})`,
+    })
+    .from(selectKeys('uuid'))
+    .prepare('load_production_details'),
+);
+
+const loadDetail = defineBatchedQuery(
+  (db, calls: readonly {productionId: string; now: number}[]) =>
+    detailsQuery(db).execute({
+      keys: calls.map(call => call.productionId),
+      now: new Date(Math.max(...calls.map(call => call.now))),
+    }),
 );
 
 export async function getProductionDetail(
@@ -65,12 +77,9 @@ export async function getProductionDetail(
   productionId: string,
   now: number,
 ): Promise<ProductionDetail> {
-  const [row] = await detailQuery(db).execute({
-    productionId,
-    now: new Date(now),
-  });
-  if (!row) {
+  const {detail} = await loadDetail(db, {productionId, now});
+  if (!detail) {
     throw catalogueErrors.productionNotFound();
   }
-  return toProductionDetail(row.detail, getMarketDates(now));
+  return toProductionDetail(detail, getMarketDates(now));
 }

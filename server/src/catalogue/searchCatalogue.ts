@@ -4,10 +4,10 @@ import {sql} from 'drizzle-orm';
 import type {Database, PooledDatabase} from '../database/connection';
 import {getOnlyRow} from '../database/rows';
 import {runTransaction} from '../database/transaction';
-import {toCard} from './card';
+import {loadCards} from './cardCache';
 import {correctSpelling} from './correctSpelling';
-import {getMarketDates} from './marketDates';
 import {
+  buildSearchParams,
   prefixMatcher,
   similarityMatcher,
   type SearchMatcher,
@@ -24,13 +24,18 @@ function defineSearch(matcher: SearchMatcher) {
     query: string,
     now: number,
   ): Promise<SearchResults> => {
-    const marketDates = getMarketDates(now);
-    const {results} = getOnlyRow(await searchQuery(db).execute({query}));
+    const {results} = getOnlyRow(
+      await searchQuery(db).execute(buildSearchParams(query)),
+    );
+    const references = results.productions.map(match => match.production);
+    const cards = await loadCards(db, references, now);
     return {
-      productions: results.productions.map(({card, matchedCredit}) => ({
-        ...toCard(card, marketDates),
-        matchedCredit,
-      })),
+      productions: results.productions.flatMap(
+        ({production: [id], matchedCredit}) => {
+          const card = cards.get(id);
+          return card ? Object.assign(card, {matchedCredit}) : [];
+        },
+      ),
       venues: results.venues,
     };
   };

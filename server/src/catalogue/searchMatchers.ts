@@ -1,7 +1,7 @@
 import {sql, type Column, type SQL} from 'drizzle-orm';
 import {productions, searchTerms, venues, works} from './tables';
 
-/** Finds what matches the placeholder `query`. A score is from 0 to 1. */
+/** For a query that binds `buildSearchParams`. A score is from 0 to 1. */
 export interface SearchMatcher {
   name: string;
   /** Selects id, score, closing date and credit position. An id may repeat. */
@@ -13,31 +13,49 @@ export interface SearchMatcher {
 /** A credit ranks below a title that matches equally well. */
 const CREDIT_WEIGHT = sql`0.74::real`;
 /** A shorter query starts too many names to be useful. */
-const MIN_CREDIT_QUERY_LENGTH = sql`3`;
+const MIN_CREDIT_QUERY_LENGTH = 3;
 const LAST_CHARACTER = sql`chr(1114111)`;
 
+/** `query` is folded, so it has no `%` or `_` to escape. */
+export function buildSearchParams(query: string) {
+  const [longestWord, ...otherWords] = query
+    .split(' ')
+    .sort((first, second) => second.length - first.length);
+  return {
+    query,
+    longestWord,
+    otherWordPatterns:
+      otherWords.length > 0 ? otherWords.map(word => `% ${word}%`) : null,
+    includesCredits: query.length >= MIN_CREDIT_QUERY_LENGTH,
+  };
+}
+
 /**
- * Folded, so it has no `%` or `_` to escape. The subquery hides the value from the
- * planner, which then reuses one plan: planning takes longer than the search.
+ * The subquery hides the value from the planner, which then reuses one plan:
+ * planning takes longer than the search.
  */
-export const foldedQuery = sql`(select ${sql.placeholder('query')}::text)`;
+function selectParam(
+  name: keyof ReturnType<typeof buildSearchParams>,
+  type: 'text' | 'text[]' | 'boolean',
+): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
+export const foldedQuery = selectParam('query', 'text');
+const longestWord = selectParam('longestWord', 'text');
+const otherWordPatterns = selectParam('otherWordPatterns', 'text[]');
 
 /** For a query on `search_terms`. */
 export function hasWordPrefix(prefix: SQL): SQL {
   return sql`${searchTerms.word} ~>=~ ${prefix} and ${searchTerms.word} ~<~ (${prefix} || ${LAST_CHARACTER})`;
 }
 
-const queryWords = sql`string_to_table(${foldedQuery}, ' ') as query_word`;
-const longestWord = sql`(select query_word from ${queryWords} order by length(query_word) desc limit 1)`;
-
 const hasEveryPrefix = sql`${hasWordPrefix(longestWord)}
-  and ' ' || ${searchTerms.foldedText} like all(array(
-    select '% ' || query_word || '%' from ${queryWords} where query_word <> ${longestWord}
-  ))`;
+  and (${otherWordPatterns} is null or ' ' || ${searchTerms.foldedText} like all(${otherWordPatterns}))`;
 
 const prefixScore = sql`case
   when ${searchTerms.foldedText} = ${foldedQuery} then 1
-  when concat(' ', ${searchTerms.foldedText}, ' ') like (select '% ' || ${foldedQuery} || ' %') then 0.8
+  when ' ' || ${searchTerms.foldedText} || ' ' like (select '% ' || ${sql.placeholder('query')} || ' %') then 0.8
   when starts_with(${searchTerms.foldedText}, ${foldedQuery}) then 0.7
   else 0.6::real
 end`;
@@ -52,7 +70,7 @@ export const prefixMatcher: SearchMatcher = {
     from ${searchTerms}
     where ${hasEveryPrefix} and ${searchTerms.productionId} is not null
       and (${searchTerms.creditPosition} is null
-        or (select length(${foldedQuery}) >= ${MIN_CREDIT_QUERY_LENGTH}))`,
+        or ${selectParam('includesCredits', 'boolean')})`,
   venueMatches: sql`
     select distinct ${searchTerms.venueId}, ${prefixScore} from ${searchTerms}
     where ${hasEveryPrefix} and ${searchTerms.venueId} is not null`,

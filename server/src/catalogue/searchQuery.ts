@@ -2,7 +2,9 @@ import type {Credit, VenueSummary} from '@bambalina/core/catalogue/production';
 import {sql, type SQL} from 'drizzle-orm';
 import {selectJsonObject, type SelectedValue} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {selectCard, venueSummaryJson} from './card';
+import {SINGLE_ROW} from '../database/rows';
+import {venueSummaryJson} from './card';
+import {cardReferenceJson} from './cardCache';
 import {creditJson} from './productionDetail';
 import type {SearchMatcher} from './searchMatchers';
 import {credits, productions, venues} from './tables';
@@ -16,7 +18,7 @@ const MAX_CANDIDATE_COUNT = sql`100`;
 // A current production has a later closing date than a closed one, or none.
 const MATCH_ORDER = sql`score desc, matches.closing_date desc nulls first`;
 
-/** Selects `id` and `credit_position` of the best productions, in order. */
+/** Selects `id`, `credit_position` and the rating totals of the best productions, in order. */
 export function selectRankedProductions(matcher: SearchMatcher): SQL {
   return sql`
     with candidates as (
@@ -24,8 +26,12 @@ export function selectRankedProductions(matcher: SearchMatcher): SQL {
       order by ${MATCH_ORDER}, id
       limit ${MAX_CANDIDATE_COUNT}
     )
-    select id, credit_position
-    from (select distinct on (id) * from candidates order by id, score desc, credit_position) as matches
+    select id, credit_position, rating_sum, rating_count
+    from (
+      select * from (select distinct on (id) * from candidates order by id, score desc, credit_position) as matches
+      order by ${MATCH_ORDER}
+      fetch first ${MAX_PRODUCTION_COUNT} rows with ties
+    ) as matches
     join ${productions} using (id)
     order by ${MATCH_ORDER}, ${productions.ratingCount} desc, id
     limit ${MAX_PRODUCTION_COUNT}`;
@@ -40,18 +46,18 @@ export function selectRankedVenues(matcher: SearchMatcher): SQL {
 }
 
 const matchJson = selectJsonObject({
-  card: selectCard(sql`ranked.id`),
+  production: cardReferenceJson,
   matchedCredit: sql<Credit | null>`(
     select ${creditJson} from ${credits}
-    where ${credits.productionId} = ranked.id
-      and ${credits.position} = ranked.credit_position
+    where ${credits.productionId} = ${productions.id}
+      and ${credits.position} = credit_position
   )`,
 });
 
 export function defineSearchQuery(matcher: SearchMatcher) {
   const results = selectJsonObject({
     productions: sql<SelectedValue<typeof matchJson>[]>`array(
-      select ${matchJson} from (${selectRankedProductions(matcher)}) as ranked
+      select ${matchJson} from (${selectRankedProductions(matcher)}) as ${productions}
     )`,
     venues: sql<VenueSummary[]>`array(
       select ${venueSummaryJson} from (${selectRankedVenues(matcher)}) as ${venues}
@@ -60,7 +66,7 @@ export function defineSearchQuery(matcher: SearchMatcher) {
   return definePreparedQuery(db =>
     db
       .select({results})
-      .from(sql`(select) as single_row`)
+      .from(SINGLE_ROW)
       .prepare(`search_catalogue_by_${matcher.name}`),
   );
 }

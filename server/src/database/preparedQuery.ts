@@ -1,13 +1,15 @@
 import type {Database} from './connection';
 
-/** Builds a named prepared statement on first use and reuses it afterwards. */
-export function definePreparedQuery<Query>(
-  buildQuery: (db: Database) => Query,
-): (db: Database) => Query {
-  const queriesByDatabase = new WeakMap<Database, Query>();
+export function cachePerDatabase<Value>(
+  createValue: (db: Database) => Value,
+): (db: Database) => Value {
+  const valuesByDatabase = new WeakMap<Database, Value>();
   return db => {
-    const query = queriesByDatabase.get(db) ?? buildQuery(db);
-    queriesByDatabase.set(db, query);
-    return query;
+    const value = valuesByDatabase.get(db) ?? createValue(db);
+    valuesByDatabase.set(db, value);
+    return value;
   };
 }
+
+/** Builds a named prepared statement on first use and reuses it afterwards. */
+export const definePreparedQuery = cachePerDatabase;

@@ -1,11 +1,11 @@
+import type {Card} from '@bambalina/core/catalogue/production';
 import type {Entry, OwnEntry, Visit} from '@bambalina/core/diary/entry';
 import {sortVisits} from '@bambalina/core/diary/visits';
 import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {publicUserJson} from '../accounts/publicUser';
 import type {SessionUser} from '../accounts/sessions';
 import {users} from '../accounts/tables';
-import {selectCard, toCard} from '../catalogue/card';
-import type {MarketDates} from '../catalogue/marketDates';
+import {selectCardReference} from '../catalogue/cardCache';
 import {
   selectEpochMs,
   selectJsonObject,
@@ -38,7 +38,7 @@ export const entryFieldsWithoutProduction = {
 
 const entryFields = {
   ...entryFieldsWithoutProduction,
-  production: selectCard(logEntries.productionId),
+  production: selectCardReference(logEntries.productionId),
 };
 
 export const entryJson = selectJsonObject(entryFields);
@@ -52,16 +52,23 @@ export type EntryRow = SelectedValue<typeof entryJson>;
 
 /** Every entry in a response passes through here, which withholds hidden text. */
 export function toEntry(
-  row: EntryRow,
+  row: Omit<EntryRow, 'production'>,
+  production: Card,
   viewer: SessionUser | null,
-  marketDates: MarketDates,
 ): Entry {
   const canReadText =
     !row.hidden || viewer?.id === row.author.id || viewer?.role === 'editor';
   return {
-    ...row,
-    production: toCard(row.production, marketDates),
+    id: row.id,
+    author: row.author,
+    production,
+    score: row.score,
+    seenOn: row.seenOn,
     reviewText: canReadText ? row.reviewText : null,
+    hasSpoilers: row.hasSpoilers,
+    hidden: row.hidden,
+    likeCount: row.likeCount,
+    liked: row.liked,
     activityAt: new Date(row.activityAt).toISOString(),
   };
 }
@@ -84,11 +91,10 @@ export const ownEntryColumns = {
 
 export function toOwnEntry(
   row: {entry: EntryRow; visits: Visit[]},
+  production: Card,
   author: SessionUser,
-  marketDates: MarketDates,
 ): OwnEntry {
-  return {
-    ...toEntry(row.entry, author, marketDates),
+  return Object.assign(toEntry(row.entry, production, author), {
     visits: sortVisits(row.visits),
-  };
+  });
 }

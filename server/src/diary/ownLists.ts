@@ -10,6 +10,7 @@ import {decodeTimeCursor, isAfterTimeCursor} from '../database/newestFirst';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {buildPage} from '../http/cursor';
 import {ownEntryColumns, toOwnEntry} from './entry';
+import {buildEntryPage} from './entryPage';
 import {
   decodeSeenCursor,
   getSeenSortKey,
@@ -34,20 +35,19 @@ const ownEntriesQuery = definePreparedQuery(db =>
 );
 
 export async function listOwnEntries(
-  {db, clock}: ServerContext,
+  context: ServerContext,
   user: SessionUser,
   {cursor, limit}: PageQuery,
 ): Promise<Page<OwnEntry>> {
-  const rows = await ownEntriesQuery(db).execute({
+  const rows = await ownEntriesQuery(context.db).execute({
     viewerId: user.id,
     rowLimit: limit + 1,
     ...decodeSeenCursor(cursor),
   });
-  const marketDates = getMarketDates(clock.now());
-  return buildPage(rows, {
+  return buildEntryPage(context, rows, {
     limit,
     getSortKey: getSeenSortKey,
-    toItem: row => toOwnEntry(row, user, marketDates),
+    toItem: (row, card) => toOwnEntry(row, card, user),
   });
 }
 

@@ -7,7 +7,6 @@ import {and, eq, sql} from 'drizzle-orm';
 import {lockUsers} from '../accounts/lockUsers';
 import type {SessionUser} from '../accounts/sessions';
 import {catalogueErrors} from '../catalogue/errors';
-import {getMarketDates} from '../catalogue/marketDates';
 import {getProductionDetail} from '../catalogue/productionDetail';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
@@ -85,7 +84,7 @@ export async function writeDiary(
     getProductionDetail(db, productionId, now),
   ]);
   return {
-    entry: entryRow ? toOwnEntry(entryRow, user, getMarketDates(now)) : null,
+    entry: entryRow ? toOwnEntry(entryRow, production, user) : null,
     watchlistAddedAt:
       watchlistAddedAt === null
         ? null

@@ -1,7 +1,7 @@
 import type {editorRoutes} from '@bambalina/core/editor/routes';
 import type {ServerContext} from '../context';
 import type {Handlers} from '../http/handler';
-import {getCatalogueSummary} from './attention';
+import {createSummaryCache} from './catalogueSummary';
 import {getPerformance, listPerformances} from './readPerformances';
 import {getProduction, listProductions} from './readProductions';
 import {getSchedule, listSchedules} from './readSchedules';
@@ -25,6 +25,7 @@ export function createEditorHandlers(
   context: ServerContext,
 ): Handlers<typeof editorRoutes> {
   const {db, clock} = context;
+  const summaryCache = createSummaryCache(context);
   return {
     listVenueRecords: ({query}) => listVenues(db, query),
     createVenue: ({body}) => createVenue(db, body),
@@ -45,7 +46,7 @@ export function createEditorHandlers(
       return {};
     },
 
-    getCatalogueSummary: () => getCatalogueSummary(db, clock.now()),
+    getCatalogueSummary: () => summaryCache.getSummary(),
     listProductionRecords: ({query}) => listProductions(db, query, clock.now()),
     createProduction: ({body}) => createProduction(context, body),
     getProductionRecord: ({params}) =>

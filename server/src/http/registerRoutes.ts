@@ -7,7 +7,8 @@ import {routes, type RouteName, type Routes} from '@bambalina/core/api/routes';
 import type {FastifyInstance, FastifySchema} from 'fastify';
 import type {Handlers} from './handler';
 import {getRequestLanguage} from './requestLanguage';
-import {compileSerializer, compileValidator} from './validation';
+import {createJsonSerializer} from './serialization';
+import {compileValidator} from './validation';
 
 function buildSecurity(access: Access): FastifySchema['security'] {
   if (access === 'public') {
@@ -42,12 +43,14 @@ export function registerRoutes(
   handlers: Handlers<Routes>,
 ): void {
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(compileSerializer);
+  // Routes serialize their own results, so only an error's body gets here.
+  app.setSerializerCompiler(() => body => JSON.stringify(body));
   for (const [name, route] of Object.entries<Route>(routes)) {
     // `Handlers` has checked each handler against its own route's schemas.
     const handler = handlers[name as RouteName] as (
       input: object,
     ) => Promise<unknown>;
+    const serializeJson = createJsonSerializer(route.response);
     app.route({
       method: route.method,
       url: route.path,
@@ -58,7 +61,7 @@ export function registerRoutes(
         reply.type(
           route.responseContentType ?? 'application/json; charset=utf-8',
         );
-        return handler({
+        const result = await handler({
           params,
           query,
           body,
@@ -68,6 +71,9 @@ export function registerRoutes(
           request,
           reply,
         });
+        const isSerialized =
+          typeof result === 'string' || Buffer.isBuffer(result);
+        return isSerialized ? result : serializeJson(result);
       },
     });
   }

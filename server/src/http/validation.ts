@@ -33,18 +33,13 @@ export function createInputError(schema: z.ZodType, input: unknown): HttpError {
 }
 
 export function compileValidator({schema}: {schema: z.ZodType}) {
+  const compiledSchema = z.compile(schema);
   return (requestPart: unknown) => {
     // A request without a body counts as one with no fields.
     const input = requestPart ?? {};
-    const result = schema.safeParse(input);
+    const result = compiledSchema.safeParse(input);
     return result.success
       ? {value: result.data}
       : {error: createInputError(schema, input)};
   };
-}
-
-/** Parsing drops every field that the response schema does not name. */
-export function compileSerializer({schema}: {schema: z.ZodType}) {
-  const compiledSchema = z.compile(schema);
-  return (response: unknown) => JSON.stringify(compiledSchema.parse(response));
 }

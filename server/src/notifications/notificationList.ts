@@ -4,7 +4,7 @@ import {and, count, desc, eq, not, sql} from 'drizzle-orm';
 import {publicUserJson} from '../accounts/publicUser';
 import type {SessionUser} from '../accounts/sessions';
 import {users} from '../accounts/tables';
-import {getMarketDates} from '../catalogue/marketDates';
+import {loadCards} from '../catalogue/cardCache';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {decodeTimeCursor, isAfterTimeCursor} from '../database/newestFirst';
@@ -64,14 +64,24 @@ export async function listNotifications(
     rowLimit: limit + 1,
     ...decodeTimeCursor(cursor),
   });
-  const marketDates = getMarketDates(clock.now());
+  const references = rows.flatMap(({review}) =>
+    review ? [review.production] : [],
+  );
+  const cards = await loadCards(db, references, clock.now());
+
+  function toReviewEntry(review: EntryRow) {
+    const [productionId] = review.production;
+    const card = cards.get(productionId);
+    return card ? toEntry(review, card, viewer) : null;
+  }
+
   return buildPage(rows, {
     limit,
     getSortKey: row => [row.createdAt, row.id],
     toItem: row => ({
       ...row,
       createdAt: row.createdAt.toISOString(),
-      review: row.review && toEntry(row.review, viewer, marketDates),
+      review: row.review && toReviewEntry(row.review),
     }),
   });
 }

@@ -15,20 +15,6 @@ import type {Locale} from './locale';
 import {PAGE_ROUTE_OPTIONS, sendPage} from './sendPage';
 import {registerStaticFiles} from './staticFiles';
 
-/** Helmet's defaults allow inline styles, and upgrade http://localhost to https. */
-export const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'none'"],
-    styleSrc: ["'self'"],
-    imgSrc: ["'self'"],
-    fontSrc: ["'self'"],
-    formAction: ["'self'"],
-    baseUri: ["'none'"],
-    frameAncestors: ["'none'"],
-  },
-};
-
 function registerDocumentRoutes(
   app: FastifyInstance,
   context: ServerContext,

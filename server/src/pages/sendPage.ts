@@ -5,7 +5,7 @@ import {getRequestLocale, type Locale} from './locale';
 
 /** Open to guests, and left out of the OpenAPI document. */
 export const PAGE_ROUTE_OPTIONS = {
-  config: {access: 'public'},
+  config: {access: 'public', isPage: true},
   schema: {hide: true},
 } satisfies RouteShorthandOptions;
 

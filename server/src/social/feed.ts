@@ -2,13 +2,12 @@ import type {Page, PageQuery} from '@bambalina/core/api/pagination';
 import type {Entry} from '@bambalina/core/diary/entry';
 import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {SessionUser} from '../accounts/sessions';
-import {getMarketDates} from '../catalogue/marketDates';
 import type {ServerContext} from '../context';
 import {decodeTimeCursor} from '../database/newestFirst';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {entryJson, toEntry} from '../diary/entry';
+import {buildEntryPage} from '../diary/entryPage';
 import {logEntries} from '../diary/tables';
-import {buildPage} from '../http/cursor';
 import {
   activityOrder,
   getActivitySortKey,
@@ -52,19 +51,18 @@ const feedQuery = definePreparedQuery(db =>
 
 /** Needs no block condition, because a block ends follows in both directions. */
 export async function listFeed(
-  {db, clock}: ServerContext,
+  context: ServerContext,
   viewer: SessionUser,
   {cursor, limit}: PageQuery,
 ): Promise<Page<Entry>> {
-  const rows = await feedQuery(db).execute({
+  const rows = await feedQuery(context.db).execute({
     viewerId: viewer.id,
     rowLimit: limit + 1,
     ...decodeTimeCursor(cursor),
   });
-  const marketDates = getMarketDates(clock.now());
-  return buildPage(rows, {
+  return buildEntryPage(context, rows, {
     limit,
     getSortKey: getActivitySortKey,
-    toItem: ({entry}) => toEntry(entry, viewer, marketDates),
+    toItem: ({entry}, card) => toEntry(entry, card, viewer),
   });
 }

@@ -6,13 +6,12 @@ import {sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {SessionUser} from '../accounts/sessions';
 import {getMarketDates} from '../catalogue/marketDates';
-import {selectCard, type CardRow} from '../catalogue/card';
+import {selectCard, toCard, type CardRow} from '../catalogue/card';
 import {catalogueErrors} from '../catalogue/errors';
 import type {ServerContext} from '../context';
-import {selectJsonObject, type SelectedValue} from '../database/json';
+import {selectJsonObject} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {getOnlyRow} from '../database/rows';
-import {entryFieldsWithoutProduction} from '../diary/entry';
+import {getOnlyRow, SINGLE_ROW} from '../database/rows';
 import {logEntries} from '../diary/tables';
 import {buildPage, decodeCursor} from '../http/cursor';
 import {
@@ -23,9 +22,11 @@ import {
 import {friendEntries} from './friendEntries';
 import {
   getViewerParams,
+  isByFriend,
   isReadableReview,
-  reviewColumns,
+  reviewJson,
   toReview,
+  type ReviewRow,
 } from './review';
 
 // The list is two branches, each newest first and limited to one page: the
@@ -33,7 +34,7 @@ import {
 
 const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
 const rowLimit = sql.placeholder('rowLimit');
-const isLeading = sql`(${sql.placeholder('friendsFirst')} and ${reviewColumns.byFriend})`;
+const isLeading = sql`(${sql.placeholder('friendsFirst')} and ${isByFriend})`;
 
 const leadingIds = sql`
   select ${logEntries.id} from ${friendEntries}
@@ -57,17 +58,12 @@ export const reviewPageIds = sql`(${leadingIds}) union all (${remainingIds}) lim
 
 export const reviewOrder = sql`${isLeading} desc, ${activityOrder}`;
 
-const reviewJson = selectJsonObject({
-  ...entryFieldsWithoutProduction,
-  byFriend: reviewColumns.byFriend,
-});
-
 // The card is nearly half of a review's bytes, so it is selected once per page.
 const pageJson = selectJsonObject({
   production: selectCard(
     sql.placeholder('productionId'),
   ) as SQL<CardRow | null>,
-  reviews: sql<SelectedValue<typeof reviewJson>[]>`array(
+  reviews: sql<ReviewRow[]>`array(
     select ${reviewJson} from ${logEntries}
     where ${logEntries.id} = any(array(${reviewPageIds}))
     order by ${reviewOrder}
@@ -75,10 +71,7 @@ const pageJson = selectJsonObject({
 });
 
 const reviewsQuery = definePreparedQuery(db =>
-  db
-    .select({page: pageJson})
-    .from(sql`(select) as single_row`)
-    .prepare('list_reviews'),
+  db.select({page: pageJson}).from(SINGLE_ROW).prepare('list_reviews'),
 );
 
 /** A cursor inside the leading branch leaves the remaining branch at its start. */
@@ -111,17 +104,13 @@ export async function listReviews(
   if (!production) {
     throw catalogueErrors.productionNotFound();
   }
-  const rows = reviews.map(review => ({
-    entry: {...review, production},
-    byFriend: review.byFriend,
-  }));
-  const marketDates = getMarketDates(clock.now());
-  return buildPage(rows, {
+  const card = toCard(production, getMarketDates(clock.now()));
+  return buildPage(reviews, {
     limit,
-    getSortKey: row => [
-      friendsFirst && row.byFriend,
-      ...getActivitySortKey(row),
+    getSortKey: review => [
+      friendsFirst && review.byFriend,
+      ...getActivitySortKey({entry: review}),
     ],
-    toItem: row => toReview(row, viewer, marketDates),
+    toItem: review => toReview(review, card, viewer),
   });
 }

@@ -1,10 +1,13 @@
+import type {Card} from '@bambalina/core/catalogue/production';
 import type {Review} from '@bambalina/core/social/review';
 import {and, eq, sql} from 'drizzle-orm';
 import type {SessionUser} from '../accounts/sessions';
-import {getMarketDates, type MarketDates} from '../catalogue/marketDates';
+import {selectCard, toCard} from '../catalogue/card';
+import {getMarketDates} from '../catalogue/marketDates';
 import type {ServerContext} from '../context';
+import {selectJsonObject, type SelectedValue} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {entryJson, toEntry, type EntryRow} from '../diary/entry';
+import {entryFieldsWithoutProduction, toEntry} from '../diary/entry';
 import {logEntries} from '../diary/tables';
 import {socialErrors} from './errors';
 import {
@@ -28,22 +31,28 @@ export function getViewerParams(viewer: SessionUser | null) {
   return {viewerId: viewer?.id ?? null, isEditor: viewer?.role === 'editor'};
 }
 
-export const reviewColumns = {
-  entry: entryJson,
-  byFriend: isFollowedByViewer(logEntries.userId),
-};
+export const isByFriend = isFollowedByViewer(logEntries.userId);
+
+export const reviewJson = selectJsonObject({
+  ...entryFieldsWithoutProduction,
+  byFriend: isByFriend,
+});
+
+export type ReviewRow = SelectedValue<typeof reviewJson>;
 
 export function toReview(
-  {entry, byFriend}: {entry: EntryRow; byFriend: boolean},
+  row: ReviewRow,
+  production: Card,
   viewer: SessionUser | null,
-  marketDates: MarketDates,
 ): Review {
-  return {...toEntry(entry, viewer, marketDates), byFriend};
+  return Object.assign(toEntry(row, production, viewer), {
+    byFriend: row.byFriend,
+  });
 }
 
 const reviewQuery = definePreparedQuery(db =>
   db
-    .select(reviewColumns)
+    .select({review: reviewJson, card: selectCard(logEntries.productionId)})
     .from(logEntries)
     .where(
       and(eq(logEntries.id, sql.placeholder('reviewId')), isReadableReview),
@@ -63,5 +72,6 @@ export async function getReview(
   if (!row) {
     throw socialErrors.reviewNotFound();
   }
-  return toReview(row, viewer, getMarketDates(clock.now()));
+  const production = toCard(row.card, getMarketDates(clock.now()));
+  return toReview(row.review, production, viewer);
 }

@@ -2,10 +2,10 @@ import type {Page, PageQuery} from '@bambalina/core/api/pagination';
 import type {Entry} from '@bambalina/core/diary/entry';
 import {and, eq, not, sql} from 'drizzle-orm';
 import type {SessionUser} from '../accounts/sessions';
-import {getMarketDates} from '../catalogue/marketDates';
 import type {ServerContext} from '../context';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {selectEntryOfAuthor, toEntry} from '../diary/entry';
+import {buildEntryPage} from '../diary/entryPage';
 import {
   decodeSeenCursor,
   getSeenSortKey,
@@ -13,7 +13,6 @@ import {
   seenOrder,
 } from '../diary/seenOrder';
 import {logEntries} from '../diary/tables';
-import {buildPage} from '../http/cursor';
 import {assertUserExists} from './profiles';
 import {isBlockedBetween, viewerIdPlaceholder} from './relationships';
 
@@ -36,24 +35,23 @@ const userEntriesQuery = definePreparedQuery(db =>
 );
 
 export async function listUserEntries(
-  {db, clock}: ServerContext,
+  context: ServerContext,
   viewer: SessionUser | null,
   userId: string,
   {cursor, limit}: PageQuery,
 ): Promise<Page<Entry>> {
-  const rows = await userEntriesQuery(db).execute({
+  const rows = await userEntriesQuery(context.db).execute({
     userId,
     viewerId: viewer?.id ?? null,
     rowLimit: limit + 1,
     ...decodeSeenCursor(cursor),
   });
   if (rows.length === 0) {
-    await assertUserExists(db, userId);
+    await assertUserExists(context.db, userId);
   }
-  const marketDates = getMarketDates(clock.now());
-  return buildPage(rows, {
+  return buildEntryPage(context, rows, {
     limit,
     getSortKey: getSeenSortKey,
-    toItem: ({entry}) => toEntry(entry, viewer, marketDates),
+    toItem: ({entry}, card) => toEntry(entry, card, viewer),
   });
 }

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {getCatalogueVersion} from '../../src/catalogue/catalogueVersion';
 import {refreshCatalogue} from '../../src/catalogue/refreshCatalogue';
 import {setUpTestServer} from '../support/setUpTestServer';
 
@@ -55,6 +56,13 @@ test('a second run changes no performance', async () => {
   const expectedRows = await selectRows();
   await runJobAt('2027-01-07T20:00Z');
   expect(await selectRows()).toEqual(expectedRows);
+});
+
+test('a run that changes nothing keeps the catalogue version', async () => {
+  await server.createProduction({slots: SATURDAY_EVENING});
+  const expectedVersion = await getCatalogueVersion(server.context.db);
+  await runJobAt('2027-01-07T20:00Z');
+  expect(await getCatalogueVersion(server.context.db)).toBe(expectedVersion);
 });
 
 test('a cancelled date stays cancelled', async () => {

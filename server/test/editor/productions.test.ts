@@ -177,6 +177,25 @@ describe('needs attention', () => {
       attentionCounts: {noPerformances: 1, noTicketLink: 2, noPoster: 3},
     });
   });
+
+  test.each([
+    ['a new venue', () => server.createVenue(), {venueCount: 5}],
+    ['a new work', () => server.createWork({title: 'Yerma'}), {workCount: 5}],
+    [
+      'a removed ticket link',
+      () => server.query('update productions set ticket_url = null'),
+      {attentionCounts: {noTicketLink: 3}},
+    ],
+    [
+      'the next minute',
+      () => server.clock.set('2027-01-07T19:01Z'),
+      {attentionCounts: {noPerformances: 0}},
+    ],
+  ])('is counted again after %s', async (_name, applyChange, expected) => {
+    await editor.get('/editor/summary');
+    await applyChange();
+    expect((await editor.get('/editor/summary')).body).toMatchObject(expected);
+  });
 });
 
 test('the list pages through current productions, then closed ones', async () => {

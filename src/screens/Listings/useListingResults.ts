@@ -1,26 +1,37 @@
 import type {Listing} from '@bambalina/core/catalogue/listing';
-import {createListingFilter} from '@bambalina/core/catalogue/listingFilter';
+import {
+  createStartTimeFinder,
+  indexListing,
+} from '@bambalina/core/catalogue/listingFilter';
 import {sortListing} from '@bambalina/core/catalogue/listingSort';
 import {useMemo} from 'react';
 import {useNow} from '../../hooks/useNow';
 import {useFilterState} from './useFilters';
 
-export function useListingResults({items, utcOffsets}: Listing) {
+export function useListingResults(listing: Listing) {
   // Not deferred: FlashList updates its row indexes while it renders, so an
   // interrupted render leaves indexes that the old data does not have.
   const filters = useFilterState(state => state.filters);
   const sort = useFilterState(state => state.sort);
   const now = useNow();
-  return useMemo(() => {
-    const {today, matchesCard, findNextStartTime} = createListingFilter(
+  const {today, createMatcher} = useMemo(
+    () => indexListing(listing, now),
+    [listing, now],
+  );
+  const items = useMemo(() => {
+    const matchesFilters = createMatcher(filters);
+    const findStartTime = createStartTimeFinder(
       filters,
-      utcOffsets,
+      listing.utcOffsets,
       now,
     );
-    const results = items.filter(matchesCard).map(production => ({
-      production,
-      nextStartTime: findNextStartTime(production),
-    }));
-    return {items: sortListing(results, sort), filters, sort, today};
-  }, [items, utcOffsets, filters, sort, now]);
+    const results = listing.items
+      .filter((_card, index) => matchesFilters(index))
+      .map(production => ({
+        production,
+        nextStartTime: findStartTime(production),
+      }));
+    return sortListing(results, sort);
+  }, [listing, createMatcher, filters, sort, now]);
+  return {items, filters, sort, today};
 }

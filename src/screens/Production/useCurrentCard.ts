@@ -1,7 +1,6 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import {getProductionStatus} from '@bambalina/core/catalogue/status';
-import {formatMarketTime} from '@bambalina/core/time/marketTime';
-import {getLocalDate} from '@bambalina/core/time/startTime';
+import {getMarketDate} from '@bambalina/core/time/marketTime';
 import {useNow} from '../../hooks/useNow';
 import type {ProductionQuery} from '../../hooks/useProduction';
 
@@ -14,7 +13,7 @@ export function useCurrentCard({
   if (!data || !upcoming) {
     return data;
   }
-  const today = getLocalDate(formatMarketTime(now, upcoming.utcOffsets));
+  const today = getMarketDate(now, upcoming.utcOffsets);
   const status = getProductionStatus(data, today);
   return status === data.status ? data : {...data, status};
 }

@@ -1,9 +1,10 @@
 import {
-  createListingFilter,
+  createStartTimeFinder,
   NO_FILTERS,
 } from '@bambalina/core/catalogue/listingFilter';
 import {getProductionStatus} from '@bambalina/core/catalogue/status';
 import type {VenueDetail} from '@bambalina/core/catalogue/venue';
+import {getMarketDate} from '@bambalina/core/time/marketTime';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -23,10 +24,12 @@ export function VenueProductions({venue}: {venue: VenueDetail}) {
   const navigation = useAppNavigation();
   const {posterWidth} = usePosterGrid();
   const describeNextPerformance = useDescribeNextPerformance();
-  const {today, findNextStartTime} = createListingFilter(
+  const now = useNow();
+  const today = getMarketDate(now, venue.utcOffsets);
+  const findNextStartTime = createStartTimeFinder(
     NO_FILTERS,
     venue.utcOffsets,
-    useNow(),
+    now,
   );
   const sections = SECTION_STATUSES.map(status => ({
     status,
