@@ -13,6 +13,14 @@ function createRootAt(elementId: string) {
   return createRoot(element);
 }
 
+// A removed input leaves its caret behind, and Chromium then searches the whole
+// page for a valid position at every layout.
+addEventListener('focusin', () => {
+  if (!document.activeElement?.matches('input, textarea')) {
+    getSelection()?.removeAllRanges();
+  }
+});
+
 createRootAt('app').render(
   <App device={browserDevice} apiUrl={location.origin} push={browserPush} />,
 );

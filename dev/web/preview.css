@@ -30,6 +30,8 @@ body,
 #app {
   display: flex;
   overflow: hidden;
+  /* On a phone, only inputs and `selectable` text take a selection. */
+  user-select: none;
 }
 
 /* Phones draw scroll indicators over the content. */
@@ -41,7 +43,7 @@ body,
    would make its list measure empty rows and render hundreds of them. */
 #app [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 #dev-panel {

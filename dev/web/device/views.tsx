@@ -1,4 +1,4 @@
-import {Image, View, type ViewStyle} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 import type {
   BlurViewProps,
   DateTimePickerProps,
@@ -14,8 +14,27 @@ export function BlurView({style, amount}: BlurViewProps) {
   return <View style={[style, blurStyle]} />;
 }
 
-export function RemoteImage({uri, ...imageProps}: RemoteImageProps) {
-  return <Image source={{uri}} resizeMode="cover" {...imageProps} />;
+const IMAGE_STYLE = {
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+  borderRadius: 'inherit',
+} as const;
+
+/** Like the phone's image view, and unlike `Image`, it loads without a render. */
+export function RemoteImage({uri, style, ...handlers}: RemoteImageProps) {
+  return (
+    <View style={style}>
+      <img
+        src={uri}
+        alt=""
+        decoding="async"
+        draggable={false}
+        style={IMAGE_STYLE}
+        {...handlers}
+      />
+    </View>
+  );
 }
 
 export function DateTimePicker({
