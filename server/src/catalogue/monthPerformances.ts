@@ -3,32 +3,17 @@ import {MARKET_TIMEZONES} from '@bambalina/core/catalogue/markets';
 import {DAY_MS} from '@bambalina/core/time/durations';
 import {eq, sql} from 'drizzle-orm';
 import type {Database} from '../database/connection';
-import {
-  selectEpochMs,
-  selectJsonObject,
-  type SelectedValue,
-} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {formatZonedTime} from '../time/zonedTime';
 import {catalogueErrors} from './errors';
-import {performances, productions, venues} from './tables';
-
-const performanceJson = selectJsonObject({
-  id: performances.id,
-  instant: selectEpochMs(performances.startsAt),
-});
+import {performancesInRangeJson} from './performancesInRange';
+import {productions, venues} from './tables';
 
 const performancesQuery = definePreparedQuery(db =>
   db
     .select({
       market: venues.market,
-      performances: sql<SelectedValue<typeof performanceJson>[]>`to_json(array(
-        select ${performanceJson} from ${performances}
-        where ${performances.productionId} = ${productions.id}
-          and ${performances.startsAt} between ${sql.placeholder('start')} and ${sql.placeholder('end')}
-          and not ${performances.cancelled}
-        order by ${performances.startsAt}
-      ))`,
+      performances: performancesInRangeJson,
     })
     .from(productions)
     .innerJoin(venues, eq(venues.id, productions.venueId))
@@ -53,6 +38,7 @@ export async function listMonthPerformances(
   }
   const timezone = MARKET_TIMEZONES[row.market];
   const items = row.performances
+    .filter(({isCancelled}) => !isCancelled)
     .map(({id, instant}) => ({
       id,
       startsAt: formatZonedTime(instant, timezone),

@@ -5,33 +5,18 @@ import {isWithinTrip, type TripRange} from '@bambalina/core/trips/tripRange';
 import {and, eq, sql} from 'drizzle-orm';
 import {cardJson, toCard} from '../catalogue/card';
 import {getMarketDates} from '../catalogue/marketDates';
-import {performances, productions, venues, works} from '../catalogue/tables';
+import {performancesInRangeJson} from '../catalogue/performancesInRange';
+import {productions, venues, works} from '../catalogue/tables';
 import type {ServerContext} from '../context';
-import {
-  selectEpochMs,
-  selectJsonObject,
-  type SelectedValue,
-} from '../database/json';
 import {definePreparedQuery} from '../database/preparedQuery';
 import {formatZonedTime} from '../time/zonedTime';
-
-const performanceJson = selectJsonObject({
-  id: performances.id,
-  instant: selectEpochMs(performances.startsAt),
-  isCancelled: performances.cancelled,
-});
 
 const showsQuery = definePreparedQuery(db =>
   db
     .select({
       card: cardJson,
       ticketUrl: productions.ticketUrl,
-      performances: sql<SelectedValue<typeof performanceJson>[]>`to_json(array(
-        select ${performanceJson} from ${performances}
-        where ${performances.productionId} = ${productions.id}
-          and ${performances.startsAt} between ${sql.placeholder('start')} and ${sql.placeholder('end')}
-        order by ${performances.startsAt}
-      ))`,
+      performances: performancesInRangeJson,
     })
     .from(productions)
     .innerJoin(works, eq(works.id, productions.workId))
