@@ -9,7 +9,7 @@ import {ToastHost} from './src/components/ToastHost';
 import type {Device} from './src/device/Device';
 import {DeviceContext} from './src/device/DeviceContext';
 import {useBackgroundSync} from './src/hooks/useBackgroundSync';
-import {DiaryProvider} from './src/hooks/useDiary';
+import {useDiaryQuery} from './src/hooks/useDiary';
 import {ServicesContext} from './src/hooks/useServices';
 import {useStartup} from './src/hooks/useStartup';
 import {AppNavigator} from './src/navigation/AppNavigator';
@@ -35,7 +35,9 @@ export function App({device, apiUrl, push}: AppProps) {
             <ServicesContext value={services}>
               <I18nextProvider i18n={services.i18n}>
                 <QueryClientProvider client={services.queryClient}>
-                  <AppContent />
+                  <BackgroundSync />
+                  <AppNavigator />
+                  <ToastHost />
                 </QueryClientProvider>
               </I18nextProvider>
             </ServicesContext>
@@ -46,14 +48,11 @@ export function App({device, apiUrl, push}: AppProps) {
   );
 }
 
-function AppContent() {
+function BackgroundSync() {
   useBackgroundSync();
-  return (
-    <DiaryProvider>
-      <AppNavigator />
-      <ToastHost />
-    </DiaryProvider>
-  );
+  // Keeps the diary loaded and current, whichever screen is open.
+  useDiaryQuery();
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,12 @@ import {fileURLToPath} from 'node:url';
 import {runnerImport} from 'vite';
 import {SAMPLE_EDITOR} from '../dev/samples/accounts';
 import {loadSamples} from '../dev/samples/loadSamples';
-import {getVisibleText, signIn, waitForContent} from './support/actions';
+import {
+  getVisibleText,
+  selectTab,
+  signIn,
+  waitForContent,
+} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {createRouteParams, SCREEN_GROUPS} from './support/sampleScreens';
 
@@ -66,3 +71,18 @@ for (const [groupName, screens] of Object.entries(SCREEN_GROUPS)) {
     }
   });
 }
+
+test('axe finds nothing serious in any segment of My lists', async ({
+  page,
+  server,
+}) => {
+  await loadSamples(server.context);
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await signIn(page, server, SAMPLE_EDITOR, '/MyLists');
+
+  for (const name of ['Seen', 'Ranking', 'Want to see']) {
+    await selectTab(page, name);
+    await waitForContent(page);
+    expect.soft(await findSeriousViolations(page), name).toEqual([]);
+  }
+});

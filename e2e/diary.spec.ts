@@ -192,7 +192,7 @@ test('the rail of other versions shows a new rating on going back', async ({
   await expect(getButton(page, /2020 tour/)).toContainText('9.0');
 });
 
-test('a sheet that cannot be stored stays open and says why', async ({
+test('a save that cannot be stored says why and keeps its draft', async ({
   page,
   server,
 }) => {
@@ -210,5 +210,6 @@ test('a sheet that cannot be stored stays open and says why', async ({
   await expect(page.getByRole('alert')).toContainText(
     'couldn’t be saved on this phone',
   );
+  await getButton(page, 'Rate and review').click();
   await expect(getScoreTile(page, 9)).toBeChecked();
 });

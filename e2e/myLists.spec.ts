@@ -54,6 +54,24 @@ test('a list shows a change made on the screen above it', async ({
   await expect(getRows(page, 'Hamlet')).toBeHidden();
 });
 
+test('the profile’s Seen count opens that segment each time', async ({
+  page,
+  server,
+}) => {
+  await user.put(`/log/${hamlet.id}`, {score: 9});
+  await signIn(page, server, user, '/Profile');
+  const seenCount = page.getByRole('button', {name: /^1 seen$/i});
+  await seenCount.click();
+  await selectTab(page, 'Ranking');
+  await selectTab(page, 'Profile');
+
+  await seenCount.click();
+
+  await expect(
+    page.getByRole('tab', {name: 'Seen', selected: true}),
+  ).toBeVisible();
+});
+
 test('a swipe removes a saved production, and Undo restores it', async ({
   page,
   server,
@@ -110,6 +128,7 @@ test('own lists and a saved production’s detail read offline after a restart',
   );
   await page.reload();
 
+  await selectTab(page, 'Seen');
   await expect(getRows(page, 'Carmen')).toBeVisible();
   await selectTab(page, 'Want to see');
   await getRows(page, 'Hamlet').click();

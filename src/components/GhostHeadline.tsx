@@ -1,4 +1,5 @@
 import {estimateTextWidth} from '@bambalina/core/text/textWidth';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Text} from 'react-native-svg';
 import {useLayout} from '../hooks/useLayout';
@@ -13,7 +14,10 @@ interface GhostHeadlineProps {
 }
 
 /** A decorative word, shrunk to fit and hidden from screen readers. */
-export function GhostHeadline({text, isTucked}: GhostHeadlineProps) {
+export const GhostHeadline = memo(function GhostHeadline({
+  text,
+  isTucked,
+}: GhostHeadlineProps) {
   const {isTablet, contentWidth} = useLayout();
   const fontSize = Math.min(
     isTablet ? 120 : 88,
@@ -37,7 +41,7 @@ export function GhostHeadline({text, isTucked}: GhostHeadlineProps) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {alignItems: 'center', pointerEvents: 'none'},

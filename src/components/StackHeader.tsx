@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../navigation/routes';
 import {layout} from '../styles/layout';
-import {MAX_COMPACT_FONT_SCALE, sizes} from '../styles/theme';
-import {AppText} from './AppText';
+import {sizes} from '../styles/theme';
+import {HeaderTitle} from './HeaderTitle';
 import {IconButton} from './IconButton';
 
 interface StackHeaderProps {
@@ -25,14 +25,7 @@ export function StackHeader({title, action}: StackHeaderProps) {
       />
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <AppText
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={layout.shrink}>
-            {title}
-          </AppText>
+          <HeaderTitle role="heading">{title}</HeaderTitle>
         ) : (
           title
         )}

@@ -6,7 +6,7 @@ import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {useLayout} from '../hooks/useLayout';
 import {useServices} from '../hooks/useServices';
 import {layout} from '../styles/layout';
-import {colors, radii, sizes, spacing} from '../styles/theme';
+import {colors, radii, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 
@@ -44,7 +44,7 @@ export function ToastHost() {
     ? {top: insets.top + spacing.sm}
     : {bottom: tabBottomPadding - spacing.md};
   return (
-    <View style={[styles.container, position]}>
+    <View style={[layout.floating, position]}>
       <View
         role="alert"
         style={[layout.row, styles.toast, !toast.action && styles.passive]}>
@@ -64,13 +64,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: sizes.gutter,
-    right: sizes.gutter,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   toast: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,

@@ -3,6 +3,7 @@ import type {DiaryChange} from '@bambalina/core/diary/change';
 import {useCallback, useMemo, useState} from 'react';
 import type {z} from 'zod';
 import {findDraft, saveDraft, type DraftFields} from '../store/draftStore';
+import {useChangeDiary} from './useDiary';
 import {useForm} from './useForm';
 import {useServices} from './useServices';
 
@@ -12,7 +13,7 @@ interface DraftFormOptions {
   visitId?: string;
   schema: z.ZodType<DraftFields, DraftFields>;
   buildChanges: (edits: DraftFields) => DiaryChange[];
-  onSaved: () => void;
+  onSubmitted: () => void;
 }
 
 /**
@@ -25,10 +26,10 @@ export function useDraftForm({
   visitId,
   schema,
   buildChanges,
-  onSaved,
+  onSubmitted,
 }: DraftFormOptions) {
-  const {stores, writeQueue} = useServices();
-  const {drafts} = stores;
+  const {drafts} = useServices().stores;
+  const changeDiary = useChangeDiary();
   const [hasDraftFailed, setHasDraftFailed] = useState(false);
   const key = useMemo(
     () => ({userId, productionId: production.id, visitId}),
@@ -48,14 +49,18 @@ export function useDraftForm({
     [drafts, key],
   );
 
+  /** The form closes without waiting for storage. If that fails, its draft remains. */
+  async function saveEdits(edits: DraftFields): Promise<void> {
+    onSubmitted();
+    if (await changeDiary(production, ...buildChanges(edits))) {
+      storeEdits({});
+    }
+  }
+
   const form = useForm({
     schema,
     initialValues: restoredEdits ?? {},
-    async onSubmit(edits) {
-      await writeQueue.enqueue(production, ...buildChanges(edits));
-      storeEdits({});
-      onSaved();
-    },
+    onSubmit: saveEdits,
   });
   const {setValue} = form;
 
@@ -76,12 +81,22 @@ export function useDraftForm({
     setRestoredEdits(undefined);
   }
 
+  /** Formik would render a valid form twice more on its way out. */
+  function submitEdits(): void {
+    const {data: edits} = schema.safeParse(form.values);
+    if (edits) {
+      void saveEdits(edits);
+    } else {
+      form.submit();
+    }
+  }
+
   return {
     edits: form.values,
     isRestored: restoredEdits !== undefined,
-    hasStorageFailed: hasDraftFailed || form.submitError !== undefined,
+    hasStorageFailed: hasDraftFailed,
     getError: form.getError,
-    submit: form.submit,
+    submit: submitEdits,
     editFields,
     discardDraft,
   };

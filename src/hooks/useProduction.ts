@@ -8,7 +8,7 @@ import {useMemo} from 'react';
 import type {ApiClient} from '../services/apiClient';
 import {findCachedCard} from '../services/cachedCards';
 import {catalogueKeys} from '../services/queryKeys';
-import {useDiaryItem} from './useDiary';
+import {useDiarySelector} from './useDiary';
 import {useServices} from './useServices';
 
 /**
@@ -17,7 +17,6 @@ import {useServices} from './useServices';
  */
 export function useProduction(productionId: string) {
   const {api, persisters, queryClient} = useServices();
-  const diaryItem = useDiaryItem(productionId);
   const {
     data: fetchedDetail,
     error,
@@ -28,7 +27,9 @@ export function useProduction(productionId: string) {
     persister: persisters.recent.persisterFn,
     staleTime: 0,
   });
-  const diaryCard = fetchedDetail ? undefined : diaryItem?.production;
+  const diaryCard = useDiarySelector(diary =>
+    fetchedDetail ? undefined : diary.get(productionId)?.production,
+  );
   return useMemo(() => {
     const cached = fetchedDetail
       ? undefined

@@ -1,3 +1,4 @@
+import {memoize} from '@bambalina/core/memoize';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bambalina/core/time/durations';
 import {addDaysToDate, formatLocalDate} from '@bambalina/core/time/localDate';
 import {
@@ -34,8 +35,7 @@ export function createFormatter(
   {languageTag, uses24HourClock}: LocaleSettings,
   t: TFunction,
 ) {
-  // Constructing an Intl format is slow on Hermes, so each is built once.
-  const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  // Intl is slow on Hermes, so each format, date and time is built once.
   const timeFormat = new Intl.DateTimeFormat(languageTag, {
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
@@ -48,17 +48,23 @@ export function createFormatter(
     maximumFractionDigits: 1,
   });
 
-  function formatDate(localDate: string, style: DateStyle): string {
-    dateFormats[style] ??= new Intl.DateTimeFormat(languageTag, {
+  const getDateFormatter = memoize((style: DateStyle) => {
+    const dateFormat = new Intl.DateTimeFormat(languageTag, {
       ...DATE_STYLES[style],
       timeZone: 'UTC',
     });
-    return dateFormats[style].format(new Date(`${localDate}T12:00:00Z`));
+    return memoize((localDate: string) =>
+      dateFormat.format(new Date(`${localDate}T12:00:00Z`)),
+    );
+  });
+
+  function formatDate(localDate: string, style: DateStyle): string {
+    return getDateFormatter(style)(localDate);
   }
 
-  function formatTime(localTime: string): string {
-    return timeFormat.format(new Date(`${REFERENCE_SUNDAY}T${localTime}:00Z`));
-  }
+  const formatTime = memoize((localTime: string) =>
+    timeFormat.format(new Date(`${REFERENCE_SUNDAY}T${localTime}:00Z`)),
+  );
 
   /** Monday is 1. */
   function formatWeekday(

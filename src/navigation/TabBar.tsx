@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
@@ -7,6 +8,7 @@ import {Touchable} from '../components/Touchable';
 import {useDevice} from '../device/DeviceContext';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {useLayout} from '../hooks/useLayout';
+import {layout} from '../styles/layout';
 import {colors, glass, radii, sizes, spacing} from '../styles/theme';
 import type {TabParams} from './routes';
 
@@ -32,16 +34,10 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
     return null;
   }
 
-  function selectTab({key, name}: {key: string; name: string}) {
-    // `useScrollToTop` listens for this event.
-    navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
-    navigation.navigate(name);
-  }
-
   return (
     <View
       style={[
-        styles.container,
+        layout.floating,
         {bottom: Math.max(insets.bottom - spacing.sm, sizes.gutter)},
       ]}>
       <View
@@ -56,9 +52,10 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}
+            routeKey={route.key}
             name={route.name as keyof TabParams}
             isActive={index === state.index}
-            onPress={() => selectTab(route)}
+            navigation={navigation}
           />
         ))}
       </View>
@@ -67,20 +64,37 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 }
 
 interface TabButtonProps {
+  routeKey: string;
   name: keyof TabParams;
   isActive: boolean;
-  onPress: () => void;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-function TabButton({name, isActive, onPress}: TabButtonProps) {
+const TabButton = memo(function TabButton({
+  routeKey,
+  name,
+  isActive,
+  navigation,
+}: TabButtonProps) {
   const {t} = useTranslation();
   const color = isActive ? 'primary' : 'secondary';
+
+  function selectTab() {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
+
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
       aria-label={t(`common.tabs.${name}`)}
-      onPress={onPress}
+      onPress={selectTab}
       style={[styles.tab, isActive && styles.activeTab]}>
       <Icon
         name={TAB_ICONS[name][isActive ? 'active' : 'inactive']}
@@ -98,16 +112,9 @@ function TabButton({name, isActive, onPress}: TabButtonProps) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: sizes.gutter,
-    right: sizes.gutter,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   bar: {
     ...glass,
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import {loadStores} from '../store/loadStores';
 import {createApiClient} from './apiClient';
 import {createChunkedStorage} from './chunkedStorage';
 import {createDiaryCache} from './diaryCache';
+import {createDiaryStore} from './diaryStore';
 import {createQueryCache} from './queryCache';
 import {createSession} from './session';
 import {createToggleSender} from './toggleSender';
@@ -59,6 +60,7 @@ export async function createServices({
     session,
     api,
     diaryCache,
+    diaryStore: createDiaryStore(stores, queryCache.queryClient),
     toggleSender: createToggleSender(),
     writeQueue: createWriteQueue({api, stores, diaryCache, locale, clock}),
   };

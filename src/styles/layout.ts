@@ -18,5 +18,13 @@ export const layout = StyleSheet.create({
   header: {paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm},
   card: {...glass, borderRadius: radii.card, padding: spacing.md},
   listCard: {...glass, borderRadius: radii.card, padding: 12},
+  /** Centres a bar over the screen, and lets touches beside it through. */
+  floating: {
+    position: 'absolute',
+    left: sizes.gutter,
+    right: sizes.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   gutter: {paddingHorizontal: sizes.gutter},
 });

@@ -1,6 +1,4 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatISO} from 'date-fns/formatISO';
-import {parseISO} from 'date-fns/parseISO';
 import {DAY_MS} from './durations';
 import {getLocalDate} from './startTime';
 
@@ -19,7 +17,7 @@ export function addDaysToDate(localDate: string, dayCount: number): string {
 }
 
 export function countDaysBetween(fromDate: string, toDate: string): number {
-  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
 }
 
 /** Returns `YYYY`. */

@@ -46,7 +46,7 @@ export function VisitSheet({
     buildChanges: edits => [
       {kind: 'saveVisit', visitId, fields: {seenOn: stored.seenOn, ...edits}},
     ],
-    onSaved: onClose,
+    onSubmitted: onClose,
   });
   const values = {...stored, ...form.edits};
   const text = values.note ?? '';

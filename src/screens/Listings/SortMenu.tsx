@@ -1,5 +1,5 @@
 import {LISTING_SORTS} from '@bambalina/core/catalogue/listingSort';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -10,7 +10,7 @@ import {layout} from '../../styles/layout';
 import {sizes} from '../../styles/theme';
 import {useFilterActions, useFilterState} from './useFilters';
 
-export function SortMenu() {
+export const SortMenu = memo(function SortMenu() {
   const {t} = useTranslation();
   const sort = useFilterState(state => state.sort);
   const {selectSort} = useFilterActions();
@@ -42,7 +42,7 @@ export function SortMenu() {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {gap: 2, minHeight: sizes.touchTarget},

@@ -1,34 +1,46 @@
-import {memo, type ReactNode} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+/** Between one inactive pane's update and the next, so that no task is long. */
+const UPDATE_DELAY_MS = 80;
+
 interface SegmentPaneProps {
+  index: number;
   isActive: boolean;
-  children: ReactNode;
+  children: ReactElement;
 }
 
-const PaneContent = memo(
-  function PaneContent({isActive, children}: SegmentPaneProps) {
-    return isActive ? children : null;
-  },
-  (_previousProps, nextProps) => !nextProps.isActive,
-);
-
 /**
- * Mounts its list when it first becomes active. After that an inactive list is
- * hidden and ignores new props, so it keeps its rows and its scroll offset.
+ * Keeps an inactive list off screen with its rows and scroll offset. That list
+ * mounts and updates shortly after the active one, so it is ready before its tap.
  */
-export function SegmentPane({isActive, children}: SegmentPaneProps) {
+export function SegmentPane({index, isActive, children}: SegmentPaneProps) {
+  const [content, setContent] = useState<ReactElement | null>(null);
+  if (isActive && content !== children) {
+    setContent(children);
+  }
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setContent(children),
+      (index + 1) * UPDATE_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [children, index]);
   return (
     <View
       aria-hidden={!isActive}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, !isActive && styles.inactive]}>
-      <PaneContent isActive={isActive}>{children}</PaneContent>
+      style={[
+        StyleSheet.absoluteFill,
+        isActive ? styles.active : styles.inactive,
+      ]}>
+      {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  active: {transform: [{translateX: 0}]},
   // With `display: 'none'`, the list would measure its rows as empty.
-  inactive: {opacity: 0, pointerEvents: 'none', zIndex: -1},
+  inactive: {transform: [{translateX: '-200%'}]},
 });

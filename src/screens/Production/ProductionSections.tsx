@@ -1,5 +1,6 @@
 import type {Card} from '@bambalina/core/catalogue/production';
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
+import {Deferred} from '../../components/Deferred';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import type {ProductionQuery} from '../../hooks/useProduction';
 import {BuyTicketsButton} from './BuyTicketsButton';
@@ -21,16 +22,14 @@ export const ProductionSections = memo(function ProductionSections({
   production,
   query,
 }: SectionsProps) {
-  // The screen opens without waiting for the sections below the fold.
-  const showsLowerSections = useDeferredValue(true, false);
   return (
     <>
       <ProductionHero production={production} detail={query.detail} />
       {production.status !== 'closed' && <BuyTicketsButton query={query} />}
       <ProductionActions production={production} />
-      {showsLowerSections && (
+      <Deferred>
         <LowerSections production={production} query={query} />
-      )}
+      </Deferred>
     </>
   );
 });

@@ -2,6 +2,7 @@ import type {PublicUser} from '@bambalina/core/accounts/user';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
 import {CardRow} from '../../components/CardRow';
+import {Deferred} from '../../components/Deferred';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useLayout} from '../../hooks/useLayout';
 import {useProfile} from '../../hooks/useProfile';
@@ -34,17 +35,19 @@ export function OwnProfile({user}: {user: PublicUser}) {
       contentContainerStyle={{paddingBottom: tabBottomPadding}}>
       <ProfileIdentity user={user} />
       <CountTiles user={{...profile, seenCount}} onPressSeen={openSeenList} />
-      <OwnTopFive />
-      <CardRow
-        icon="chart-box-outline"
-        label={t('year.title')}
-        onPress={() => navigation.navigate('YearInReview')}
-      />
-      <RecentlySeen
-        query={entriesQuery}
-        emptyMessage={t('profile.noOwnEntries')}
-        onSeeAll={openSeenList}
-      />
+      <Deferred>
+        <OwnTopFive />
+        <CardRow
+          icon="chart-box-outline"
+          label={t('year.title')}
+          onPress={() => navigation.navigate('YearInReview')}
+        />
+        <RecentlySeen
+          query={entriesQuery}
+          emptyMessage={t('profile.noOwnEntries')}
+          onSeeAll={openSeenList}
+        />
+      </Deferred>
     </ScrollContent>
   );
 }

@@ -34,7 +34,7 @@ export function EntrySheet({
     production,
     schema: entryFormSchema,
     buildChanges: edits => buildEntryChanges(production.id, entry, edits),
-    onSaved: onClose,
+    onSubmitted: onClose,
   });
   const storedSeenOn = entry ? getSeenOn(entry.visits) : today;
   const values = {

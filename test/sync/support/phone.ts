@@ -1,8 +1,4 @@
 import {createServices} from '../../../src/services/createServices';
-import {
-  indexServerDiary,
-  overlayWrites,
-} from '../../../src/services/diaryOverlay';
 import {createMemoryStorage} from '../../support/memoryStorage';
 import {startNetwork} from './network';
 
@@ -81,12 +77,9 @@ export async function startPhone(server, user, {clockSkewMs = 0} = {}) {
 
     /** Returns what a screen would show for `production`. */
     async readDiaryItem(production) {
-      const data =
-        await phone.services.queryClient.ensureQueryData(getDiaryOptions());
-      return overlayWrites(
-        indexServerDiary(data),
-        phone.listQueuedWrites(),
-      ).get(production.id);
+      const {queryClient, diaryStore} = phone.services;
+      await queryClient.ensureQueryData(getDiaryOptions());
+      return diaryStore.getState().diary.get(production.id);
     },
 
     listQueuedWrites: () => phone.services.stores.queue.getState().writes,
