@@ -1,4 +1,5 @@
 import type {Entry} from '@bambalina/core/diary/entry';
+import {useDeferredValue, useMemo} from 'react';
 import {
   toDisplayedEntry,
   type DisplayedEntry,
@@ -16,10 +17,15 @@ export function useOwnEntry(
   fetchedAt: number,
 ): DisplayedEntry | null {
   const user = useCurrentUser();
-  const diaryItem = useDiaryItem(productionId);
+  // Deferred, so that redrawing a review never delays the tap that changed it.
+  const diaryItem = useDeferredValue(useDiaryItem(productionId));
+  const diaryEntry = useMemo(
+    () => (user && diaryItem ? toDisplayedEntry(diaryItem, user) : null),
+    [user, diaryItem],
+  );
   const {dataUpdatedAt: diaryUpdatedAt} = useDiaryQuery();
   if (fetchedEntry && fetchedAt > diaryUpdatedAt && !diaryItem?.isPending) {
     return fetchedEntry;
   }
-  return user && diaryItem ? toDisplayedEntry(diaryItem, user) : null;
+  return diaryEntry;
 }

@@ -6,7 +6,7 @@ import {hasActiveFilter} from '@bambalina/core/catalogue/listingFilter';
 import type {ListingResult} from '@bambalina/core/catalogue/listingSort';
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useCallback, useMemo, useRef} from 'react';
+import {memo, useCallback, useMemo, useRef} from 'react';
 import {RefreshControl, StyleSheet} from 'react-native';
 import {useLayout} from '../../hooks/useLayout';
 import {POSTER_GRID_GAP, usePosterGrid} from '../../hooks/usePosterGrid';
@@ -26,7 +26,10 @@ interface ListingGridProps {
   refetch: () => Promise<{error: unknown}>;
 }
 
-export function ListingGrid({listing, refetch}: ListingGridProps) {
+export const ListingGrid = memo(function ListingGrid({
+  listing,
+  refetch,
+}: ListingGridProps) {
   const {items, filters, sort, today} = useListingResults(listing);
   const {columnCount} = usePosterGrid();
   const {tabBottomPadding} = useLayout();
@@ -79,7 +82,7 @@ export function ListingGrid({listing, refetch}: ListingGridProps) {
       }}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {marginHorizontal: -SIDE_PADDING},

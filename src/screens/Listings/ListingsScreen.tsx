@@ -4,6 +4,7 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/TabHeader';
 import {Wordmark} from '../../components/Wordmark';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useListing} from '../../hooks/useListing';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
@@ -11,13 +12,15 @@ import {ListingGrid} from './ListingGrid';
 import {useFilterActions, useFilterState} from './useFilters';
 
 export function ListingsScreen() {
-  const market = useFilterState(state => state.market);
+  const selectedMarket = useFilterState(state => state.market);
+  // Lets the switcher paint before the new grid mounts.
+  const market = useDebouncedValue(selectedMarket, 0);
   const {selectMarket} = useFilterActions();
   const query = useListing(market);
   return (
     <Screen header={<TabHeader title={<Wordmark fontSize={26} />} />}>
       <View style={[layout.gutter, styles.markets]}>
-        <MarketSwitcher value={market} onChange={selectMarket} />
+        <MarketSwitcher value={selectedMarket} onChange={selectMarket} />
       </View>
       <QueryBoundary query={query} skeleton="grid">
         {listing => (

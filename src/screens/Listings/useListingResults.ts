@@ -5,13 +5,17 @@ import {
 } from '@bambalina/core/catalogue/listingFilter';
 import {sortListing} from '@bambalina/core/catalogue/listingSort';
 import {useMemo} from 'react';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useNow} from '../../hooks/useNow';
 import {useFilterState} from './useFilters';
 
 export function useListingResults(listing: Listing) {
-  // Not deferred: FlashList updates its row indexes while it renders, so an
-  // interrupted render leaves indexes that the old data does not have.
-  const filters = useFilterState(state => state.filters);
+  // A timer lets the tapped chip paint before the cards render. `useDeferredValue`
+  // would not do: an interrupted render corrupts FlashList's row indexes.
+  const filters = useDebouncedValue(
+    useFilterState(state => state.filters),
+    0,
+  );
   const sort = useFilterState(state => state.sort);
   const now = useNow();
   const {today, createMatcher} = useMemo(

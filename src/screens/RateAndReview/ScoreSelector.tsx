@@ -8,6 +8,28 @@ import {Field} from '../../components/Field';
 import {Touchable} from '../../components/Touchable';
 import {colors, glass, radii, sizes, spacing} from '../../styles/theme';
 
+const ScoreTile = memo(function ScoreTile({
+  score,
+  isSelected,
+  onSelect,
+}: {
+  score: number;
+  isSelected: boolean;
+  onSelect: (score: number) => void;
+}) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(score)}
+      style={[styles.tile, isSelected && styles.selected]}>
+      <AppText variant="heading" color={isSelected ? 'inverse' : 'primary'}>
+        {score}
+      </AppText>
+    </Touchable>
+  );
+});
+
 interface ScoreSelectorProps {
   value: number | null;
   onChange: (score: number) => void;
@@ -36,18 +58,12 @@ export const ScoreSelector = memo(function ScoreSelector({
       }>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {SCORES.map(score => (
-          <Touchable
+          <ScoreTile
             key={score}
-            role="radio"
-            aria-checked={score === value}
-            onPress={() => onChange(score)}
-            style={[styles.tile, score === value && styles.selected]}>
-            <AppText
-              variant="heading"
-              color={score === value ? 'inverse' : 'primary'}>
-              {score}
-            </AppText>
-          </Touchable>
+            score={score}
+            isSelected={score === value}
+            onSelect={onChange}
+          />
         ))}
       </View>
     </Field>
