@@ -2,7 +2,7 @@ import type {Page} from '@bambalina/core/api/pagination';
 import type {Person} from '@bambalina/core/social/profile';
 import type {PeopleQuery} from '@bambalina/core/social/routes';
 import {foldText} from '@bambalina/core/text/foldText';
-import {eq, sql, type SQL} from 'drizzle-orm';
+import {eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {z} from 'zod';
 import {publicUserJson} from '../accounts/publicUser';
 import type {SessionUser} from '../accounts/sessions';
@@ -31,10 +31,14 @@ const rowLimit = sql.placeholder('rowLimit');
 
 // `offset 0` makes the planner use the trigram index. It would otherwise walk the
 // handles in order, which reads most users when the matches come late.
-function selectUserIds(rank: SQL, condition: SQL): SQL {
+function selectUserIds(
+  rank: SQL,
+  condition: SQL,
+  source: SQLWrapper = users,
+): SQL {
   return sql`(
     select ${users.id}
-    from (select ${users.id}, ${users.handle} from ${users} where ${condition} offset 0) as ${users}
+    from (select ${users.id}, ${users.handle} from ${source} where ${condition} offset 0) as ${users}
     where not ${isBlockedBetween(viewerIdPlaceholder, users.id)}
       and ${rank} >= ${sql.placeholder('cursorRank')}
       and (${rank} > ${sql.placeholder('cursorRank')} or ${users.handle} > ${sql.placeholder('cursorHandle')})
@@ -43,24 +47,36 @@ function selectUserIds(rank: SQL, condition: SQL): SQL {
   )`;
 }
 
-// One branch per rank, so that a full page stops the search.
-const pageUserIds = sql`
-  ${selectUserIds(sql`0`, matchesHandle)}
-  union all ${selectUserIds(sql`1`, sql`${matchesWordStart} and not ${matchesHandle}`)}
-  union all ${selectUserIds(sql`2`, sql`${matchesAnywhere} and ${matchRank} = 2`)}
-  limit ${rowLimit}`;
+function defineSearchQuery(name: string, wordStartSource: SQLWrapper) {
+  // One branch per rank, so that a full page stops the search.
+  const pageUserIds = sql`
+    ${selectUserIds(sql`0`, matchesHandle)}
+    union all ${selectUserIds(sql`1`, sql`${matchesWordStart} and not ${matchesHandle}`, wordStartSource)}
+    union all ${selectUserIds(sql`2`, sql`${matchesAnywhere} and ${matchRank} = 2`)}
+    limit ${rowLimit}`;
+  return definePreparedQuery(db =>
+    db
+      .select({
+        user: publicUserJson,
+        followed: isFollowedByViewer(users.id),
+        matchRank,
+      })
+      .from(users)
+      .where(sql`${users.id} = any(array(${pageUserIds}))`)
+      .orderBy(matchRank, users.handle)
+      .prepare(name),
+  );
+}
 
-const searchQuery = definePreparedQuery(db =>
-  db
-    .select({
-      user: publicUserJson,
-      followed: isFollowedByViewer(users.id),
-      matchRank,
-    })
-    .from(users)
-    .where(sql`${users.id} = any(array(${pageUserIds}))`)
-    .orderBy(matchRank, users.handle)
-    .prepare('search_people'),
+const allUsersQuery = defineSearchQuery('search_people', users);
+
+/** One or two letters match so many names that the next handles usually fill a page. */
+const nextUsersQuery = defineSearchQuery(
+  'search_next_people',
+  sql`(
+    select * from ${users} where ${users.handle} > ${sql.placeholder('lastScannedHandle')}
+    order by ${users.handle} limit 1000
+  ) as ${users}`,
 );
 
 /** Without three letters in a row, no index can find a substring. */
@@ -79,7 +95,7 @@ export async function searchPeople(
   ];
   // Folding removes LIKE's wildcards, along with all other punctuation.
   const wordsPattern = foldText(q).replaceAll(' ', '%');
-  const rows = await searchQuery(db).execute({
+  const params = {
     viewerId: viewer?.id ?? null,
     handle: q.toLowerCase().replace(/^@/, ''),
     firstWordPattern: wordsPattern ? `${wordsPattern}%` : null,
@@ -87,8 +103,16 @@ export async function searchPeople(
     substringPattern: hasTrigram(wordsPattern) ? `%${wordsPattern}%` : null,
     cursorRank,
     cursorHandle,
+    lastScannedHandle: cursorRank === 0 ? '' : cursorHandle,
     rowLimit: limit + 1,
-  });
+  };
+  const nextRows = hasTrigram(wordsPattern)
+    ? []
+    : await nextUsersQuery(db).execute(params);
+  const rows =
+    nextRows.length > limit
+      ? nextRows
+      : await allUsersQuery(db).execute(params);
   return buildPage(rows, {
     limit,
     getSortKey: row => [row.matchRank, row.user.handle],
