@@ -3,12 +3,14 @@ import {getMinuteStart} from '@bambalina/core/time/durations';
 import type {ServerContext} from '../context';
 import {getCatalogueVersion} from './catalogueVersion';
 import {coalesceCalls} from './coalesceCalls';
-import {loadListing, loadRatings} from './listingQueries';
 import {
   applyRatings,
   createSnapshot,
   type ListingSnapshot,
 } from './listingSnapshot';
+import {loadListing} from './loadListing';
+import {getMarketDates} from './marketDates';
+import {loadRatingChanges} from './ratingChanges';
 
 const MAX_RATINGS_AGE_MS = 500;
 
@@ -17,6 +19,8 @@ interface CacheEntry {
   catalogueVersion: number;
   /** Statuses and upcoming start times change only between minutes. */
   minuteStart: number;
+  /** For `loadRatingChanges`. */
+  checkpoint: string;
   /** From `performance.now()`, which no adjustment of the clock affects. */
   ratingsLoadedAt: number;
 }
@@ -41,19 +45,25 @@ function createMarketCache({db, clock}: ServerContext, market: Market) {
     // Read before the cards, so that an edit between the two causes a reload.
     const catalogueVersion = await getCatalogueVersion(db);
     const cached = findValidEntry(catalogueVersion);
-    if (!cached) {
-      const minuteStart = getMinuteStart(clock.now());
-      const listing = await loadListing(db, market, minuteStart);
-      const snapshot = createSnapshot(listing, minuteStart);
-      return {snapshot, catalogueVersion, minuteStart, ratingsLoadedAt};
-    }
-    if (hasCurrentRatings(cached)) {
+    if (cached && hasCurrentRatings(cached)) {
       return cached;
     }
-    const productionIds = cached.snapshot.items.map(({card}) => card.id);
-    const ratings = await loadRatings(db, productionIds);
-    const snapshot = applyRatings(cached.snapshot, ratings, cached.minuteStart);
-    return {...cached, snapshot, ratingsLoadedAt};
+    const minuteStart = cached?.minuteStart ?? getMinuteStart(clock.now());
+    const {checkpoint, ratingsById} = await loadRatingChanges(
+      db,
+      getMarketDates(minuteStart)[market],
+      cached?.checkpoint ?? null,
+    );
+    const snapshot = cached
+      ? applyRatings(cached.snapshot, ratingsById, minuteStart)
+      : createSnapshot(await loadListing(db, market, minuteStart), minuteStart);
+    return {
+      snapshot,
+      catalogueVersion,
+      minuteStart,
+      checkpoint,
+      ratingsLoadedAt,
+    };
   }
 
   const refreshSnapshot = coalesceCalls(async () => {

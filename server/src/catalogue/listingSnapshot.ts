@@ -9,7 +9,7 @@ import type {UtcOffsets} from '@bambalina/core/time/marketTime';
 import {createHash} from 'node:crypto';
 import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
-import type {RatingsById} from './listingQueries';
+import type {RatingsById} from './ratingChanges';
 
 // Bounds the length of a cursor.
 const SORTED_TITLE_LENGTH = 100;

@@ -51,6 +51,26 @@ test('a rating shows although the clock does not advance', async () => {
     .toMatchObject({averageRating: 8, ratingCount: 1});
 });
 
+test('a rating that commits after a later one has shown still shows', async () => {
+  const other = await server.createProduction({title: 'Yerma'});
+  const user = await server.createUser();
+  const listRatingCounts = async () =>
+    (await server.guest.get(LISTING_PATH)).body.items.map(
+      card => card.ratingCount,
+    );
+  await listRatingCounts();
+
+  await runTransaction(server.context.db, async tx => {
+    await tx.execute(
+      `update productions set rating_sum = 9, rating_count = 1 where id = '${production.id}'`,
+    );
+    await user.put(`/log/${other.id}`, {score: 8});
+    await expect.poll(listRatingCounts, {timeout: 10_000}).toEqual([0, 1]);
+  });
+
+  await expect.poll(listRatingCounts, {timeout: 10_000}).toEqual([1, 1]);
+});
+
 test('an unchanged listing answers 304 to its ETag', async () => {
   server.clock.set('2027-01-07T20:00Z');
   const headers = {'if-none-match': firstResponse.headers.get('etag')};
