@@ -9,7 +9,7 @@ import Fastify, {
 import {hash} from 'node:crypto';
 import type {ServerContext} from './context';
 import {createHandlers} from './handlers';
-import {registerAccessControl} from './http/accessControl';
+import {isCacheable, registerAccessControl} from './http/accessControl';
 import {MAX_JSON_BYTES, registerBodyParsers} from './http/bodyParsers';
 import {registerConnectionDraining} from './http/connectionDraining';
 import {registerErrorHandlers, sendError} from './http/errorHandler';
@@ -44,10 +44,6 @@ export async function buildApp(
   registerRequestLog(app, context.logger);
   registerConnectionDraining(app);
   registerSecurityHeaders(app);
-  await app.register(etag, {
-    weak: true,
-    hashFn: body => hash('sha1', body, 'base64'),
-  });
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
@@ -58,7 +54,16 @@ export async function buildApp(
   await registerBodyParsers(app);
   await registerAccessControl(app, context);
   await registerOpenApi(app);
-  registerRoutes(app, createHandlers(context));
-  await registerPages(app, context);
+  const handlers = createHandlers(context);
+  registerRoutes(app, handlers, route => !isCacheable(route));
+  // Only this scope hashes its responses, because no client stores the others.
+  await app.register(async cacheableScope => {
+    await cacheableScope.register(etag, {
+      weak: true,
+      hashFn: body => hash('sha1', body, 'base64'),
+    });
+    registerRoutes(cacheableScope, handlers, isCacheable);
+    await registerPages(cacheableScope, context);
+  });
   return app;
 }

@@ -39,6 +39,17 @@ test('a long page is the same without compression', async () => {
   expect(response.body).toEqual(compressed.body);
 });
 
+test.each(['/search?q=production', '/privacy'])(
+  '%s answers 304 to its ETag',
+  async path => {
+    const {headers} = await server.guest.get(path);
+    const response = await server.guest.get(path, {
+      'if-none-match': headers.get('etag'),
+    });
+    expect(response.status).toBe(304);
+  },
+);
+
 test.each(['/listings?market=WE', '/me', '/unknown'])(
   'a browser may neither sniff nor frame the response to %s',
   async path => {

@@ -1,6 +1,6 @@
 import type {Card} from '@bambalina/core/catalogue/production';
 import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
-import {LruMap} from 'toad-cache';
+import {FifoMap} from 'toad-cache';
 import {selectKeys} from '../database/batchedQuery';
 import type {Database} from '../database/connection';
 import {cachePerDatabase, definePreparedQuery} from '../database/preparedQuery';
@@ -39,7 +39,7 @@ export function selectCardReference(
 }
 
 const getCardCache = cachePerDatabase(
-  () => new LruMap<CachedCard>(CACHED_CARD_COUNT),
+  () => new FifoMap<CachedCard>(CACHED_CARD_COUNT),
 );
 
 const cardsQuery = definePreparedQuery(db =>

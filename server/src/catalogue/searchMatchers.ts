@@ -53,9 +53,14 @@ export function hasWordPrefix(prefix: SQL): SQL {
 const hasEveryPrefix = sql`${hasWordPrefix(longestWord)}
   and (${otherWordPatterns} is null or ' ' || ${searchTerms.foldedText} like all(${otherWordPatterns}))`;
 
+const hasWholePhrase = sql`${searchTerms.word} = ${longestWord} and (
+  ${otherWordPatterns} is null
+  or ' ' || ${searchTerms.foldedText} || ' ' like '% ' || ${foldedQuery} || ' %'
+)`;
+
 const prefixScore = sql`case
   when ${searchTerms.foldedText} = ${foldedQuery} then 1
-  when ' ' || ${searchTerms.foldedText} || ' ' like (select '% ' || ${sql.placeholder('query')} || ' %') then 0.8
+  when ${hasWholePhrase} then 0.8
   when starts_with(${searchTerms.foldedText}, ${foldedQuery}) then 0.7
   else 0.6::real
 end`;
@@ -72,8 +77,9 @@ export const prefixMatcher: SearchMatcher = {
       and (${searchTerms.creditPosition} is null
         or ${selectParam('includesCredits', 'boolean')})`,
   venueMatches: sql`
-    select distinct ${searchTerms.venueId}, ${prefixScore} from ${searchTerms}
-    where ${hasEveryPrefix} and ${searchTerms.venueId} is not null`,
+    select ${searchTerms.venueId}, max(${prefixScore}) from ${searchTerms}
+    where ${hasEveryPrefix} and ${searchTerms.venueId} is not null
+    group by ${searchTerms.venueId}`,
 };
 
 function selectSimilarity(column: Column): SQL {

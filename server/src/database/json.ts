@@ -16,7 +16,7 @@ export function selectJsonObject<Fields extends Record<string, Column | SQL>>(
   fields: Fields,
 ): SQL<{[Key in keyof Fields]: FieldValue<Fields[Key]>}> {
   const pairs = Object.entries(fields).map(
-    ([key, value]) => sql`${sql.raw(`'${key}'`)}, ${value}`,
+    ([key, value]) => sql`${sql.raw(`'${key}'::text`)}, ${value}`,
   );
   return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
 }

@@ -25,6 +25,16 @@ export function getClientIp(request: FastifyRequest): string {
   return normalizeIP(request.ip);
 }
 
+export function isCacheable({
+  access,
+  method,
+}: {
+  access: Access;
+  method: string;
+}): boolean {
+  return access === 'public' && method === 'GET';
+}
+
 function assertAccess(access: Access, session: Session | null): void {
   if (access === 'public' || access === 'optional') {
     return;
@@ -104,7 +114,7 @@ export async function registerAccessControl(
     );
     reply.header(
       'cache-control',
-      access === 'public' && request.method === 'GET' ? 'no-cache' : 'no-store',
+      isCacheable({access, method: request.method}) ? 'no-cache' : 'no-store',
     );
   });
 }

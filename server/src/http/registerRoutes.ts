@@ -41,11 +41,15 @@ function buildSchema(name: string, route: Route): FastifySchema {
 export function registerRoutes(
   app: FastifyInstance,
   handlers: Handlers<Routes>,
+  isIncluded: (route: Route) => boolean,
 ): void {
   app.setValidatorCompiler(compileValidator);
   // Routes serialize their own results, so only an error's body gets here.
   app.setSerializerCompiler(() => body => JSON.stringify(body));
   for (const [name, route] of Object.entries<Route>(routes)) {
+    if (!isIncluded(route)) {
+      continue;
+    }
     // `Handlers` has checked each handler against its own route's schemas.
     const handler = handlers[name as RouteName] as (
       input: object,

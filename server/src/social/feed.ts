@@ -5,7 +5,8 @@ import type {SessionUser} from '../accounts/sessions';
 import type {ServerContext} from '../context';
 import {decodeTimeCursor} from '../database/newestFirst';
 import {definePreparedQuery} from '../database/preparedQuery';
-import {entryJson, toEntry} from '../diary/entry';
+import {getOnlyRow, SINGLE_ROW} from '../database/rows';
+import {entryJson, toEntry, type EntryRow} from '../diary/entry';
 import {buildEntryPage} from '../diary/entryPage';
 import {logEntries} from '../diary/tables';
 import {
@@ -42,10 +43,15 @@ export const feedPageIds = sql`
 
 const feedQuery = definePreparedQuery(db =>
   db
-    .select({entry: entryJson})
-    .from(logEntries)
-    .where(sql`${logEntries.id} = any(array(${feedPageIds}))`)
-    .orderBy(activityOrder)
+    .select({
+      // One value costs Node less than a row for each entry.
+      entries: sql<EntryRow[]>`to_json(array(
+        select ${entryJson} from ${logEntries}
+        where ${logEntries.id} = any(array(${feedPageIds}))
+        order by ${activityOrder}
+      ))`,
+    })
+    .from(SINGLE_ROW)
     .prepare('list_feed'),
 );
 
@@ -55,11 +61,12 @@ export async function listFeed(
   viewer: SessionUser,
   {cursor, limit}: PageQuery,
 ): Promise<Page<Entry>> {
-  const rows = await feedQuery(context.db).execute({
+  const result = await feedQuery(context.db).execute({
     viewerId: viewer.id,
     rowLimit: limit + 1,
     ...decodeTimeCursor(cursor),
   });
+  const rows = getOnlyRow(result).entries.map(entry => ({entry}));
   return buildEntryPage(context, rows, {
     limit,
     getSortKey: getActivitySortKey,
