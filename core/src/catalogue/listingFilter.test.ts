@@ -1,4 +1,5 @@
 import {describe, expect, test} from 'vitest';
+import {selectMembers} from '../arrays/bitSet';
 import {createStartTimeFinder, indexListing, NO_FILTERS} from './listingFilter';
 
 const BUENOS_AIRES = [{minutes: -180, until: null}];
@@ -27,10 +28,10 @@ function buildFilter(
   const allFilters = {...NO_FILTERS, ...filters};
   const instant = Date.parse(now);
   return {
-    matchesCard: card =>
-      indexListing({items: [card], utcOffsets}, instant).createMatcher(
-        allFilters,
-      )(0),
+    matchesCard(card) {
+      const {findMatches} = indexListing({items: [card], utcOffsets}, instant);
+      return selectMembers([card], findMatches(allFilters)).length === 1;
+    },
     findNextStartTime: createStartTimeFinder(allFilters, utcOffsets, instant),
   };
 }
@@ -41,6 +42,15 @@ test('a production with no performances is listed when no day is selected', () =
 
 test('an unrated production fails minimum 1', () => {
   expect(buildFilter({minRating: 1}).matchesCard(buildCard({}))).toBe(false);
+});
+
+test.each([
+  [7.05, true],
+  [7.1, true],
+  [7.11, false],
+])('an average of 7.1 passing minimum %d is %s', (minRating, expected) => {
+  const card = buildCard({averageRating: 7.1});
+  expect(buildFilter({minRating}).matchesCard(card)).toBe(expected);
 });
 
 test('a venue with no area fails an area filter', () => {

@@ -1,3 +1,9 @@
+import {
+  createBitSet,
+  intersectBitSets,
+  uniteBitSets,
+  type BitSet,
+} from '../arrays/bitSet';
 import {memoize} from '../memoize';
 import {foldText} from '../text/foldText';
 import {addDaysToDate} from '../time/localDate';
@@ -57,65 +63,62 @@ export function createStartTimeFinder(
 
 /**
  * The filter of both the server and the app. Cards may be days older than `now`.
- * Each genre and day is tested against the cards once, when a filter first selects it.
+ * Each value is tested against the cards once, when a filter first selects it.
  */
 export function indexListing({items, utcOffsets}: Listing, now: number) {
   const today = getMarketDate(now, utcOffsets);
-  const foldArea = memoize(foldText);
-
-  // A column has one value for each of `items`.
-  const areaColumn = items.map(({venue}) => venue.area && foldArea(venue.area));
-  const ratingColumn = items.map(({averageRating}) => averageRating ?? 0);
   const lastOpeningDate = getLastListedOpeningDate(today);
-  const listedColumn = items.map(
+  const listedSet = createBitSet(
+    items,
     card =>
       card.openingDate <= lastOpeningDate &&
       getProductionStatus(card, today) !== 'closed',
   );
-  const getGenreColumn = memoize((genre: Genre) =>
-    items.map(({genres}) => genres.includes(genre)),
+
+  const foldArea = memoize((area: string | null) => area && foldText(area));
+  const knownAreas = new Set(items.map(({venue}) => foldArea(venue.area)));
+  const getAreaSet = memoize((foldedArea: string) =>
+    createBitSet(items, ({venue}) => foldArea(venue.area) === foldedArea),
   );
-  const getWeekdayColumn = memoize((weekday: number) =>
-    buildDayColumn({weekdays: [weekday], days: []}),
+  const getRatingSet = memoize((minTenths: number) =>
+    createBitSet(items, card => (card.averageRating ?? 0) >= minTenths / 10),
   );
-  const getRelativeDayColumn = memoize((day: RelativeDay) =>
-    buildDayColumn({weekdays: [], days: [day]}),
+  const getGenreSet = memoize((genre: Genre) =>
+    createBitSet(items, ({genres}) => genres.includes(genre)),
+  );
+  const getWeekdaySet = memoize((weekday: number) =>
+    createDaySet({weekdays: [weekday], days: []}),
+  );
+  const getRelativeDaySet = memoize((day: RelativeDay) =>
+    createDaySet({weekdays: [], days: [day]}),
   );
 
-  function buildDayColumn(dayFilter: DayFilter): boolean[] {
+  function createDaySet(dayFilter: DayFilter): BitSet {
     const findStartTime = createStartTimeFinder(dayFilter, utcOffsets, now);
-    return items.map(card => findStartTime(card) !== null);
+    return createBitSet(items, card => findStartTime(card) !== null);
   }
 
-  /** Returns a function that tests the card at an index of `items`. */
-  function createMatcher(filters: ListingFilters) {
+  /** Values of one kind combine with OR, and kinds with AND. */
+  function findMatches(filters: ListingFilters): BitSet {
     const {genres, weekdays, days, area, minRating} = filters;
     const foldedArea = area === null ? null : foldText(area);
-    const genreColumns = genres.map(getGenreColumn);
-    const dayColumns = [
-      ...weekdays.map(getWeekdayColumn),
-      ...days.map(getRelativeDayColumn),
+    // Checked first, so that a caller's text never becomes a cache key.
+    if (foldedArea !== null && !knownAreas.has(foldedArea)) {
+      return [];
+    }
+    const setsByKind = [
+      genres.map(getGenreSet),
+      [...weekdays.map(getWeekdaySet), ...days.map(getRelativeDaySet)],
+      foldedArea === null ? [] : [getAreaSet(foldedArea)],
+      minRating === null ? [] : [getRatingSet(Math.ceil(minRating * 10))],
     ];
-    return (index: number): boolean =>
-      listedColumn[index] === true &&
-      matchesAnyColumn(genreColumns, index) &&
-      matchesAnyColumn(dayColumns, index) &&
-      (minRating === null || (ratingColumn[index] ?? 0) >= minRating) &&
-      (foldedArea === null || areaColumn[index] === foldedArea);
+    return setsByKind
+      .filter(sets => sets.length > 0)
+      .map(sets => sets.reduce(uniteBitSets))
+      .reduce(intersectBitSets, listedSet);
   }
 
-  return {today, createMatcher};
+  return {today, findMatches};
 }
 
 export type ListingIndex = ReturnType<typeof indexListing>;
-
-/** With nothing selected, every card matches. */
-function matchesAnyColumn(columns: boolean[][], index: number): boolean {
-  // `some` and `for...of` allocate on every call, and this runs for every card.
-  for (let columnIndex = 0; columnIndex < columns.length; columnIndex++) {
-    if (columns[columnIndex]?.[index] === true) {
-      return true;
-    }
-  }
-  return columns.length === 0;
-}

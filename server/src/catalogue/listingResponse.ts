@@ -1,4 +1,5 @@
 import type {Page} from '@bambalina/core/api/pagination';
+import {selectMembers} from '@bambalina/core/arrays/bitSet';
 import type {ListingQuery} from '@bambalina/core/catalogue/listingQuery';
 import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
@@ -20,18 +21,13 @@ export function selectListingPage(
   const {items} = snapshot;
   const {limit} = query;
   const previousSortKey = decodeCursor(query.cursor, sortKeySchema);
-  const matchesFilters = snapshot.index.createMatcher(query);
-  const matches: SerializedCard[] = [];
-  for (
-    let index = 0;
-    index < items.length && matches.length <= limit;
-    index++
-  ) {
-    const item = matchesFilters(index) && items[index];
-    if (item && (!previousSortKey || item.sortKey > previousSortKey)) {
-      matches.push(item);
-    }
-  }
+  const startIndex = previousSortKey
+    ? items.findLastIndex(({sortKey}) => sortKey <= previousSortKey) + 1
+    : 0;
+  const matches = selectMembers(items, snapshot.index.findMatches(query), {
+    startIndex,
+    maxCount: limit + 1,
+  });
   return buildPage(matches, {
     limit,
     getSortKey: item => item.sortKey,

@@ -1,3 +1,4 @@
+import {selectMembers} from '@bambalina/core/arrays/bitSet';
 import type {Listing} from '@bambalina/core/catalogue/listing';
 import {
   createStartTimeFinder,
@@ -18,24 +19,23 @@ export function useListingResults(listing: Listing) {
   );
   const sort = useFilterState(state => state.sort);
   const now = useNow();
-  const {today, createMatcher} = useMemo(
+  const {today, findMatches} = useMemo(
     () => indexListing(listing, now),
     [listing, now],
   );
   const items = useMemo(() => {
-    const matchesFilters = createMatcher(filters);
     const findStartTime = createStartTimeFinder(
       filters,
       listing.utcOffsets,
       now,
     );
-    const results = listing.items
-      .filter((_card, index) => matchesFilters(index))
-      .map(production => ({
+    const results = selectMembers(listing.items, findMatches(filters)).map(
+      production => ({
         production,
         nextStartTime: findStartTime(production),
-      }));
+      }),
+    );
     return sortListing(results, sort);
-  }, [listing, createMatcher, filters, sort, now]);
+  }, [listing, findMatches, filters, sort, now]);
   return {items, filters, sort, today};
 }
