@@ -1,6 +1,7 @@
 import {SECOND_MS} from '@bambalina/core/time/durations';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
+import multipart from '@fastify/multipart';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -10,7 +11,7 @@ import {hash} from 'node:crypto';
 import type {ServerContext} from './context';
 import {createHandlers} from './handlers';
 import {isCacheable, registerAccessControl} from './http/accessControl';
-import {MAX_JSON_BYTES, registerBodyParsers} from './http/bodyParsers';
+import {MAX_JSON_BYTES, registerJsonParser} from './http/jsonParser';
 import {registerConnectionDraining} from './http/connectionDraining';
 import {registerErrorHandlers, sendError} from './http/errorHandler';
 import {registerOpenApi} from './http/openApi';
@@ -49,14 +50,17 @@ export async function buildApp(
     globalDecompression: false,
     syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
     // The default level takes twice the time to save a tenth of the bytes.
-    zlibOptions: {level: 3, chunkSize: 32 * 1024},
+    zlibOptions: {level: 3},
   });
-  await registerBodyParsers(app);
-  await registerAccessControl(app, context);
+  registerJsonParser(app);
+  registerAccessControl(app, context);
   await registerOpenApi(app);
   const handlers = createHandlers(context);
-  registerRoutes(app, handlers, route => !isCacheable(route));
-  // Only this scope hashes its responses, because no client stores the others.
+  // Two scopes, so that a request runs only the plugins' hooks that it can need.
+  await app.register(async privateScope => {
+    await privateScope.register(multipart);
+    registerRoutes(privateScope, handlers, route => !isCacheable(route));
+  });
   await app.register(async cacheableScope => {
     await cacheableScope.register(etag, {
       weak: true,

@@ -1,11 +1,12 @@
 import type {Access} from '@bambalina/core/api/route';
 import {MINUTE_MS} from '@bambalina/core/time/durations';
-import rateLimit, {normalizeIP} from '@fastify/rate-limit';
+import {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import {LruMap} from 'toad-cache';
+import {FifoMap} from 'toad-cache';
 import {findSession, hashToken, type Session} from '../accounts/sessions';
 import type {ServerContext} from '../context';
 import {commonErrors} from './errors';
+import {createRequestCounter, TRACKED_CALLER_COUNT} from './requestRate';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -13,12 +14,8 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     session: Session | null;
-    /** The account whose request rate this request counts against. */
-    rateLimitAccountId: string | null;
   }
 }
-
-const TRACKED_CALLER_COUNT = 20_000;
 
 /** IPv6 addresses of one subnet count as one client. */
 export function getClientIp(request: FastifyRequest): string {
@@ -51,61 +48,50 @@ function assertAccess(access: Access, session: Session | null): void {
 }
 
 /** Authenticates, rate-limits and authorizes every request before its body is read. */
-export async function registerAccessControl(
+export function registerAccessControl(
   app: FastifyInstance,
   context: ServerContext,
-): Promise<void> {
+): void {
   const {limits} = context;
   // Lets a public route count a request against its account without a query.
   // It never grants access, and entries expire so that a revoked token cannot
   // keep using up the account's rate.
-  const accountIdsByTokenHash = new LruMap<string>(
+  const accountIdsByTokenHash = new FifoMap<string>(
     TRACKED_CALLER_COUNT,
     MINUTE_MS,
   );
+  const countRequest = createRequestCounter();
 
-  await app.register(rateLimit, {global: false, cache: TRACKED_CALLER_COUNT});
-  const countRequest = app.createRateLimit({
-    timeWindow: MINUTE_MS,
-    keyGenerator: request => request.rateLimitAccountId ?? getClientIp(request),
-    max: request =>
-      request.rateLimitAccountId
-        ? limits.userRequestsPerMinute
-        : limits.guestRequestsPerMinute,
-  });
-
+  /** Sets `request.session` if the route needs it, and returns the account's id. */
   async function identifyCaller(
     request: FastifyRequest,
     token: string,
     access: Access,
-  ): Promise<void> {
+  ): Promise<string | undefined> {
     const tokenHash = hashToken(token);
     const knownAccountId = accountIdsByTokenHash.get(tokenHash);
     if (access === 'public' && knownAccountId) {
-      request.rateLimitAccountId = knownAccountId;
-      return;
+      return knownAccountId;
     }
     request.session = await findSession(context, tokenHash);
     if (request.session) {
-      request.rateLimitAccountId = request.session.accountId;
       accountIdsByTokenHash.set(tokenHash, request.session.accountId);
     }
+    return request.session?.accountId;
   }
 
   app.decorateRequest('session', null);
-  app.decorateRequest('rateLimitAccountId', null);
   app.addHook('onRequest', async (request, reply) => {
     // A route that declares no access level is closed to all but editors.
     const access = request.is404
       ? 'public'
       : (request.routeOptions.config.access ?? 'editor');
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    if (token) {
-      await identifyCaller(request, token, access);
-    }
-    const rate = await countRequest(request);
-    if (!rate.isAllowed && rate.isExceeded) {
-      throw commonErrors.rateLimited({retryAfterSeconds: rate.ttlInSeconds});
+    const accountId = token && (await identifyCaller(request, token, access));
+    if (accountId) {
+      countRequest(accountId, limits.userRequestsPerMinute);
+    } else {
+      countRequest(getClientIp(request), limits.guestRequestsPerMinute);
     }
     // An optional route refuses a dead token too, so that the app learns of it.
     assertAccess(

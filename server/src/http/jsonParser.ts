@@ -1,9 +1,8 @@
-import multipart from '@fastify/multipart';
 import type {FastifyInstance} from 'fastify';
 
 export const MAX_JSON_BYTES = 64 * 1024;
 
-export async function registerBodyParsers(app: FastifyInstance): Promise<void> {
+export function registerJsonParser(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   // Many HTTP clients send a JSON content type with a body-less PUT or DELETE.
@@ -12,5 +11,4 @@ export async function registerBodyParsers(app: FastifyInstance): Promise<void> {
     {parseAs: 'string'},
     (request, body: string, done) => parseJson(request, body || '{}', done),
   );
-  await app.register(multipart);
 }
