@@ -29,6 +29,33 @@ test('acceptance check 4: Drama and Musical show either genre and no other', asy
   await expect(getButton(page, /Show Boat/)).toBeVisible();
 });
 
+test('a filter leaves the next row clear of a card with a two-line title', async ({
+  page,
+  server,
+}) => {
+  for (const [title, genre] of [
+    ['A Comedy with a Title of Two Lines', 'comedy'],
+    ['Betrayal', 'drama'],
+    ['Cat on a Hot Tin Roof, in Two Lines', 'drama'],
+    ['Doubt', 'drama'],
+    ['Equus', 'drama'],
+  ]) {
+    await server.createProduction({title, genres: [genre]});
+  }
+  async function measureGap(upperTitle, lowerTitle) {
+    const upper = await getButton(page, upperTitle).boundingBox();
+    const lower = await getButton(page, lowerTitle).boundingBox();
+    return lower.y - upper.y - upper.height;
+  }
+  await page.goto('/');
+  await expect.poll(() => measureGap(/A Comedy/, /Doubt/)).toBeGreaterThan(19);
+
+  await getChip(page, 'Drama').click();
+
+  await expect(getButton(page, /A Comedy/)).toBeHidden();
+  await expect.poll(() => measureGap(/Tin Roof/, /Equus/)).toBeGreaterThan(19);
+});
+
 test('acceptance check 5: a Sunday-only production is absent on Tuesday and present on Sunday', async ({
   page,
   server,

@@ -1,7 +1,7 @@
+import {splitIntoBatches} from '@bambalina/core/arrays/splitIntoBatches';
 import {getProductionStatus} from '@bambalina/core/catalogue/status';
 import {and, eq, ne} from 'drizzle-orm';
 import type {ServerContext} from '../context';
-import {splitIntoBatches} from '../database/rows';
 import {runTransaction} from '../database/transaction';
 import {getMarketDates} from './marketDates';
 import {SYNC_BATCH_SIZE, syncPerformances} from './syncPerformances';

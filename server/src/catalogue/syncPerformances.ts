@@ -1,6 +1,6 @@
+import {splitIntoBatches} from '@bambalina/core/arrays/splitIntoBatches';
 import {eq, inArray, sql} from 'drizzle-orm';
 import type {Database} from '../database/connection';
-import {splitIntoBatches} from '../database/rows';
 import {expandSchedule} from './expandSchedule';
 import {productions, schedules, venues} from './tables';
 

@@ -11,13 +11,3 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   }
   return row;
 }
-
-export function splitIntoBatches<Item>(
-  items: Item[],
-  batchSize: number,
-): Item[][] {
-  const batchCount = Math.ceil(items.length / batchSize);
-  return Array.from({length: batchCount}, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}

@@ -1,9 +1,9 @@
+import {splitIntoBatches} from '@bambalina/core/arrays/splitIntoBatches';
 import {getSeenOn} from '@bambalina/core/diary/visits';
 import type {ImportedRecord} from '@bambalina/core/history/mergeImport';
 import {sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../database/connection';
 import {mapConstraintErrors} from '../database/errors';
-import {splitIntoBatches} from '../database/rows';
 import {diaryClocks, logEntries, visits, watchlistItems} from '../diary/tables';
 import {selectIsReviewHidden} from '../moderation/hiddenReviews';
 import {importErrors} from '../spreadsheets/errors';

@@ -1,8 +1,8 @@
+import {splitIntoBatches} from '@bambalina/core/arrays/splitIntoBatches';
 import type {Page} from '@bambalina/core/api/pagination';
 import {Readable} from 'node:stream';
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {z} from 'zod';
-import {splitIntoBatches} from '../database/rows';
 
 const ITEMS_PER_CHUNK = 100;
 

@@ -1,6 +1,5 @@
 import type {ListingResult} from '@bambalina/core/catalogue/listingSort';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {ProductionCard} from '../../components/ProductionCard';
 import {useDescribeNextPerformance} from '../../hooks/useDescribeNextPerformance';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -25,21 +24,15 @@ export function ListingCell({
   const describeNextPerformance = useDescribeNextPerformance();
   const {venue, versionLabel, closingDate} = result.production;
   return (
-    <View style={styles.cell}>
-      <ProductionCard
-        production={result.production}
-        width={posterWidth}
-        subtitle={showsVersion ? `${versionLabel} · ${venue.name}` : venue.name}
-        dateCaption={
-          showsClosingDate && closingDate
-            ? t('listings.closes', {date: formatDate(closingDate, 'medium')})
-            : describeNextPerformance(result, today)
-        }
-      />
-    </View>
+    <ProductionCard
+      production={result.production}
+      width={posterWidth}
+      subtitle={showsVersion ? `${versionLabel} · ${venue.name}` : venue.name}
+      dateCaption={
+        showsClosingDate && closingDate
+          ? t('listings.closes', {date: formatDate(closingDate, 'medium')})
+          : describeNextPerformance(result, today)
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  cell: {alignItems: 'center', paddingBottom: 20},
-});

@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '@bambalina/core/arrays/splitIntoBatches';
 import {
   findRepeatedTitles,
   type Listing,
@@ -7,7 +8,7 @@ import type {ListingResult} from '@bambalina/core/catalogue/listingSort';
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useCallback, useMemo, useRef} from 'react';
-import {RefreshControl, StyleSheet} from 'react-native';
+import {RefreshControl, StyleSheet, View} from 'react-native';
 import {useLayout} from '../../hooks/useLayout';
 import {POSTER_GRID_GAP, usePosterGrid} from '../../hooks/usePosterGrid';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
@@ -17,9 +18,6 @@ import {FilterBar} from './FilterBar';
 import {ListingCell} from './ListingCell';
 import {ResultsHeader} from './ResultsHeader';
 import {useListingResults} from './useListingResults';
-
-// Each cell adds half a gap on either side.
-const SIDE_PADDING = sizes.gutter - POSTER_GRID_GAP / 2;
 
 interface ListingGridProps {
   listing: Listing;
@@ -34,21 +32,31 @@ export const ListingGrid = memo(function ListingGrid({
   const {columnCount} = usePosterGrid();
   const {tabBottomPadding} = useLayout();
   const refreshProps = usePullToRefresh(refetch);
-  const listRef = useRef<FlashListRef<ListingResult>>(null);
+  const listRef = useRef<FlashListRef<ListingResult[]>>(null);
   useScrollToTop(listRef);
 
   const repeatedTitles = useMemo(
     () => findRepeatedTitles(listing.items),
     [listing.items],
   );
-  const renderItem = useCallback(
-    ({item}: {item: ListingResult}) => (
-      <ListingCell
-        result={item}
-        today={today}
-        showsVersion={repeatedTitles.has(item.production.title)}
-        showsClosingDate={sort === 'closingSoon'}
-      />
+  // FlashList's `numColumns` can leave a row too short for its tallest card after a filter.
+  const rows = useMemo(
+    () => splitIntoBatches(items, columnCount),
+    [items, columnCount],
+  );
+  const renderRow = useCallback(
+    ({item: results}: {item: ListingResult[]}) => (
+      <View style={styles.row}>
+        {results.map((result, columnIndex) => (
+          <ListingCell
+            key={columnIndex}
+            result={result}
+            today={today}
+            showsVersion={repeatedTitles.has(result.production.title)}
+            showsClosingDate={sort === 'closingSoon'}
+          />
+        ))}
+      </View>
     ),
     [today, repeatedTitles, sort],
   );
@@ -56,11 +64,9 @@ export const ListingGrid = memo(function ListingGrid({
   return (
     <FlashList
       ref={listRef}
-      data={items}
-      numColumns={columnCount}
+      data={rows}
       drawDistance={sizes.listDrawDistance}
-      keyExtractor={({production}) => production.id}
-      renderItem={renderItem}
+      renderItem={renderRow}
       ListHeaderComponent={
         <>
           <FilterBar cards={listing.items} />
@@ -77,7 +83,7 @@ export const ListingGrid = memo(function ListingGrid({
       refreshControl={<RefreshControl {...refreshProps} />}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={{
-        paddingHorizontal: SIDE_PADDING,
+        paddingHorizontal: sizes.gutter,
         paddingBottom: tabBottomPadding,
       }}
     />
@@ -85,5 +91,11 @@ export const ListingGrid = memo(function ListingGrid({
 });
 
 const styles = StyleSheet.create({
-  header: {marginHorizontal: -SIDE_PADDING},
+  header: {marginHorizontal: -sizes.gutter},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: POSTER_GRID_GAP,
+    paddingBottom: 20,
+  },
 });

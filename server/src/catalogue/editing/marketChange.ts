@@ -1,9 +1,9 @@
+import {splitIntoBatches} from '@bambalina/core/arrays/splitIntoBatches';
 import {MARKET_TIMEZONES, type Market} from '@bambalina/core/catalogue/markets';
 import {getProductionStatus} from '@bambalina/core/catalogue/status';
 import {getLocalDate, getLocalTime} from '@bambalina/core/time/startTime';
 import {eq} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {splitIntoBatches} from '../../database/rows';
 import {formatZonedTime, resolveLocalTime} from '../../time/zonedTime';
 import {getMarketDates} from '../marketDates';
 import {syncPerformances} from '../syncPerformances';

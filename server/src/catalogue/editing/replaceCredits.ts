@@ -1,9 +1,9 @@
+import {splitIntoBatches} from '@bambalina/core/arrays/splitIntoBatches';
 import type {Credit} from '@bambalina/core/catalogue/production';
 import {foldText} from '@bambalina/core/text/foldText';
 import {inArray} from 'drizzle-orm';
 import {buildBulkInsert} from '../../database/bulkInsert';
 import type {Database} from '../../database/connection';
-import {splitIntoBatches} from '../../database/rows';
 import {credits} from '../tables';
 
 /** Keeps a statement small enough that building it stalls no request. */

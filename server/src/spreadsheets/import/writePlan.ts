@@ -1,7 +1,7 @@
+import {splitIntoBatches} from '@bambalina/core/arrays/splitIntoBatches';
 import {sql} from 'drizzle-orm';
 import {venues, works} from '../../catalogue/tables';
 import type {Database} from '../../database/connection';
-import {splitIntoBatches} from '../../database/rows';
 import {getAction, type ImportPlan, type PlannedRecord} from './plan';
 import {upsertRecords} from './upsertRecords';
 import {writeProductions} from './writeProductions';
